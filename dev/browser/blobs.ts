@@ -9,3 +9,12 @@ export async function fetchBlob(file: LocalFile | RemoteFile): Promise<Blob> {
   if (!response.ok) throw new Error(`GET ${file.uri} returned status ${response.status}`);
   return response.blob();
 }
+
+export function readDataUri(blob: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result));
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+}

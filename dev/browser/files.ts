@@ -1,9 +1,8 @@
-import { readDataUri } from '@/device/readDataUri';
 import type { FileService, LocalFile } from '@/device/types';
 import { createStore, del, get, set } from 'idb-keyval';
 import { captureRef } from 'react-native-view-shot';
 
-import { fetchBlob, toLocalFile } from './blobs';
+import { fetchBlob, readDataUri, toLocalFile } from './blobs';
 
 function pickFile(mimeTypes: string[]): Promise<LocalFile | null> {
   return new Promise((resolve) => {

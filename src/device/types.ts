@@ -64,7 +64,7 @@ export interface RemoteFile {
 export interface FileService {
   /** Renders `view` to a temporary PNG file. */
   captureView(view: View): Promise<LocalFile>;
-  /** Copies `file` to durable storage under `fileName`. */
+  /** Copies `file` to durable storage under `fileName`, which must keep the extension. */
   storeFile(file: LocalFile, fileName: string): Promise<void>;
   /** Looks the file up by name, because the app's directory moves when iOS updates the app. */
   getStoredFile(fileName: string): Promise<LocalFile | null>;
