@@ -8,6 +8,9 @@ const FORMATS = {
   audio: { mimeType: 'audio/mp4', fileName: 'audio.m4a' },
 };
 
+/** MediaRecorder yields an empty file when it stops before its first frame is encoded. */
+const MIN_DURATION_MS = 1000;
+
 export function stopStream(stream: MediaStream): void {
   stream.getTracks().forEach((track) => track.stop());
 }
@@ -34,7 +37,9 @@ export function recordStream(
     };
     recorder.onerror = (event) => reject(event.error);
     recorder.start();
-    if (signal.aborted) recorder.stop();
-    else signal.addEventListener('abort', () => recorder.stop());
+    setTimeout(() => {
+      if (signal.aborted) recorder.stop();
+      else signal.addEventListener('abort', () => recorder.stop());
+    }, MIN_DURATION_MS);
   });
 }

@@ -88,9 +88,9 @@ export interface HtmlDocument {
 export interface DocumentService {
   /** Opens the print dialog. Resolves also when the user cancels it. */
   printDocument(document: HtmlDocument): Promise<void>;
-  /** Opens the share sheet with `document` as a PDF, then deletes the PDF. */
+  /** Opens the share sheet with `document` as a PDF, and deletes the PDF a minute later. */
   sharePdf(document: HtmlDocument): Promise<void>;
-  /** Opens the share sheet with `bytes` as a file, then deletes the file. */
+  /** Opens the share sheet with `bytes` as a file, and deletes the file a minute later. */
   shareBytes(bytes: Uint8Array, fileName: string, mimeType: string): Promise<void>;
 }
 
