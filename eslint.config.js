@@ -68,5 +68,26 @@ module.exports = defineConfig([
     files: ['*.js', 'dev/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
+  {
+    files: ['src/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...[
+          { property: 'toSorted' },
+          { object: 'Array', property: 'fromAsync' },
+          { object: 'Map', property: 'groupBy' },
+          { object: 'Object', property: 'groupBy' },
+          ...[
+            'DisplayNames',
+            'ListFormat',
+            'Locale',
+            'RelativeTimeFormat',
+            'supportedValuesOf',
+          ].map((property) => ({ object: 'Intl', property })),
+        ].map((api) => ({ ...api, message: 'Hermes lacks it. See docs/building.md.' })),
+      ],
+    },
+  },
   ...layerRules,
 ]);
