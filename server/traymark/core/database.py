@@ -1,0 +1,36 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
+from functools import cache
+
+from sqlalchemy import URL, Engine, create_engine, make_url
+from sqlalchemy.orm import Session
+
+from traymark.core.settings import get_settings
+
+LOCK_TIMEOUT_MS = 10_000
+POOL_SIZE = 10
+POOL_TIMEOUT_SECONDS = 10
+
+
+def get_database_url() -> URL:
+    return make_url(str(get_settings().database_url)).set(drivername="postgresql+psycopg")
+
+
+@cache
+def get_engine() -> Engine:
+    return create_engine(
+        get_database_url(),
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        # Parameters can hold patient references, which must not reach the log.
+        hide_parameters=True,
+        connect_args={"options": f"-c lock_timeout={LOCK_TIMEOUT_MS} -c timezone=UTC"},
+    )
+
+
+@contextmanager
+def open_session() -> Iterator[Session]:
+    """Open a transaction for reads, and for writes to tables that devices do not sync."""
+    with Session(get_engine(), expire_on_commit=False) as session, session.begin():
+        yield session

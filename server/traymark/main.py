@@ -1,0 +1,67 @@
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from starlette.middleware.cors import CORSMiddleware
+from starlette.types import ASGIApp
+
+from traymark.accounts.router import router as accounts_router
+from traymark.alarms.router import router as alarms_router
+from traymark.catalog.router import router as catalog_router
+from traymark.core.error_handlers import ErrorBody, add_error_handlers
+from traymark.core.settings import get_settings
+from traymark.costs.router import router as costs_router
+from traymark.environment.router import router as environment_router
+from traymark.equipment.router import router as equipment_router
+from traymark.imports.router import router as imports_router
+from traymark.incidents.router import router as incidents_router
+from traymark.loads.router import router as loads_router
+from traymark.media.router import router as media_router
+from traymark.operations.router import router as operations_router
+from traymark.packs.router import router as packs_router
+from traymark.quality.router import router as quality_router
+from traymark.sync.router import router as sync_router
+from traymark.trace.router import router as trace_router
+
+ROUTERS = (
+    accounts_router,
+    catalog_router,
+    imports_router,
+    sync_router,
+    packs_router,
+    loads_router,
+    trace_router,
+    quality_router,
+    incidents_router,
+    media_router,
+    costs_router,
+    equipment_router,
+    environment_router,
+    alarms_router,
+    operations_router,
+)
+
+
+def create_api() -> FastAPI:
+    api = FastAPI(
+        title="Traymark",
+        version=version("traymark"),
+        # The interactive pages load their scripts from a public host.
+        docs=None,
+        separate_input_output_schemas=False,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
+    )
+    add_error_handlers(api)
+    for router in ROUTERS:
+        api.include_router(router)
+    return api
+
+
+def create_app() -> ASGIApp:
+    """Build the application that one worker serves."""
+    return CORSMiddleware(
+        create_api(),
+        allow_origins=get_settings().cors_origins,
+        allow_methods=["*"],
+        allow_headers=["*"],
+    )
