@@ -3,6 +3,9 @@ import unicodedata
 DASH_CATEGORY = "Pd"
 MINUS_SIGN = "\u2212"
 FORMAT_CATEGORY = "Cf"
+MASK = "\u2022" * 4
+VISIBLE_SUFFIX_LENGTH = 2
+MIN_LENGTH_WITH_SUFFIX = 6
 
 
 def normalize_patient_ref(patient_ref: str) -> str:
@@ -15,3 +18,11 @@ def normalize_patient_ref(patient_ref: str) -> str:
         elif not character.isspace() and category != FORMAT_CATEGORY:
             characters.append(character)
     return "".join(characters)
+
+
+def mask_patient_ref(patient_ref: str) -> str:
+    """Hide the length and all but the last two characters, or all of a short reference."""
+    normalized_ref = normalize_patient_ref(patient_ref)
+    if len(normalized_ref) < MIN_LENGTH_WITH_SUFFIX:
+        return MASK
+    return MASK + normalized_ref[-VISIBLE_SUFFIX_LENGTH:]
