@@ -10,10 +10,21 @@ from traymark.accounts.models import CenterType, Language
 from traymark.center_setup import NewCenter, create_center
 from traymark.core.error_handlers import describe_validation_errors
 from traymark.core.errors import ApiError
-from traymark.core.migrations import run_migrations
+from traymark.core.migrations import is_database_migrated, run_migrations
 from traymark.core.settings import get_settings
+from traymark.operations.logs import build_log_config
+
+# A proxy must close an idle connection before the server does; 60 s is the usual proxy default.
+KEEP_ALIVE_SECONDS = 75
+SHUTDOWN_TIMEOUT_SECONDS = 20
+WORKER_HEALTHCHECK_TIMEOUT_SECONDS = 30
 
 app = typer.Typer(help="The Traymark server.", add_completion=False, pretty_exceptions_enable=False)
+
+
+def check_schema() -> None:
+    if not is_database_migrated():
+        sys.exit("The database schema does not match this release. Run: traymark migrate")
 
 
 @app.command("migrate")
@@ -24,10 +35,13 @@ def migrate_database() -> None:
 
 @app.command("serve")
 def serve_api(
-    host: str = "127.0.0.1", port: int = 8000, workers: Annotated[int, typer.Option(min=1)] = 1
+    host: str = "127.0.0.1",
+    port: Annotated[int, typer.Option(min=1, max=65535)] = 8000,
+    workers: Annotated[int, typer.Option(min=1)] = 1,
 ) -> None:
-    """Serve the API."""
-    get_settings()
+    """Serve the API. SIGTERM and Ctrl-C let the running requests finish."""
+    check_schema()
+    typer.echo(f"Starting Traymark at http://{host}:{port}")
     # The access log would hold query strings, and with them patient references.
     uvicorn.run(
         "traymark.main:create_app",
@@ -36,6 +50,11 @@ def serve_api(
         port=port,
         workers=workers,
         access_log=False,
+        log_config=build_log_config(get_settings().log_level),
+        server_header=False,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=WORKER_HEALTHCHECK_TIMEOUT_SECONDS,
     )
 
 
@@ -56,6 +75,7 @@ def add_center(
     language: Language = Language.EN,
 ) -> None:
     """Create a center and its first administrator."""
+    check_schema()
     center, admin = create_center(
         NewCenter(
             name=name,

@@ -16,6 +16,12 @@ from traymark.imports.router import router as imports_router
 from traymark.incidents.router import router as incidents_router
 from traymark.loads.router import router as loads_router
 from traymark.media.router import router as media_router
+from traymark.operations.middleware import (
+    MAX_BODY_BYTES,
+    REQUEST_ID_HEADER,
+    BodyLimitErrorMiddleware,
+    RequestLogMiddleware,
+)
 from traymark.operations.router import router as operations_router
 from traymark.packs.router import router as packs_router
 from traymark.quality.router import router as quality_router
@@ -47,6 +53,7 @@ def create_api() -> FastAPI:
         version=version("traymark"),
         # The interactive pages load their scripts from a public host.
         docs=None,
+        max_body_size=MAX_BODY_BYTES,
         separate_input_output_schemas=False,
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
@@ -60,8 +67,9 @@ def create_api() -> FastAPI:
 def create_app() -> ASGIApp:
     """Build the application that one worker serves."""
     return CORSMiddleware(
-        create_api(),
+        RequestLogMiddleware(BodyLimitErrorMiddleware(create_api())),
         allow_origins=get_settings().cors_origins,
         allow_methods=["*"],
         allow_headers=["*"],
+        expose_headers=[REQUEST_ID_HEADER],
     )

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from traymark.core.settings import get_settings
 
+CONNECT_TIMEOUT_SECONDS = 5
 LOCK_TIMEOUT_MS = 10_000
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 10
@@ -23,9 +24,14 @@ def get_engine() -> Engine:
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
+        # Replaces the connections that a restart of PostgreSQL has closed.
+        pool_pre_ping=True,
         # Parameters can hold patient references, which must not reach the log.
         hide_parameters=True,
-        connect_args={"options": f"-c lock_timeout={LOCK_TIMEOUT_MS} -c timezone=UTC"},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "options": f"-c lock_timeout={LOCK_TIMEOUT_MS} -c timezone=UTC",
+        },
     )
 
 

@@ -68,7 +68,7 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
     async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
-        logger.warning("Database unavailable: %s", error)
+        logger.warning("Database unavailable", exc_info=error)
         detail = "The database is busy or unreachable; repeat the request"
         return build_error_response(503, CoreErrorCode.SERVER_BUSY, detail)
 
