@@ -6,6 +6,7 @@ from fastapi.testclient import TestClient
 
 from tests.databases import create_temporary_database
 from tests.factories import CenterFactory
+from tests.live_server import run_live_server
 from traymark.core.database import get_engine
 from traymark.core.migrations import run_migrations
 from traymark.main import create_api
@@ -44,3 +45,10 @@ def center(api):
 @pytest.fixture
 def other_center(api):
     return CenterFactory(api)
+
+
+@pytest.fixture
+def live_server(database_url):
+    """The base URL of a real worker, with its sockets and scheduler."""
+    with run_live_server() as base_url:
+        yield base_url

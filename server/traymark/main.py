@@ -1,8 +1,11 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from importlib.metadata import version
 
+import socketio
 from fastapi import FastAPI
 from starlette.middleware.cors import CORSMiddleware
-from starlette.types import ASGIApp
+from starlette.types import ASGIApp, Lifespan
 
 from traymark.accounts.router import router as accounts_router
 from traymark.alarms.router import router as alarms_router
@@ -14,6 +17,7 @@ from traymark.environment.router import router as environment_router
 from traymark.equipment.router import router as equipment_router
 from traymark.imports.router import router as imports_router
 from traymark.incidents.router import router as incidents_router
+from traymark.jobs import run_scheduler
 from traymark.loads.router import router as loads_router
 from traymark.media.router import router as media_router
 from traymark.operations.middleware import (
@@ -25,7 +29,9 @@ from traymark.operations.middleware import (
 from traymark.operations.router import router as operations_router
 from traymark.packs.router import router as packs_router
 from traymark.quality.router import router as quality_router
+from traymark.sync.listener import run_listener
 from traymark.sync.router import router as sync_router
+from traymark.sync.sockets import SocketHub
 from traymark.trace.router import router as trace_router
 
 ROUTERS = (
@@ -47,8 +53,9 @@ ROUTERS = (
 )
 
 
-def create_api() -> FastAPI:
+def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     api = FastAPI(
+        lifespan=lifespan,
         title="Traymark",
         version=version("traymark"),
         # The interactive pages load their scripts from a public host.
@@ -65,9 +72,18 @@ def create_api() -> FastAPI:
 
 
 def create_app() -> ASGIApp:
-    """Build the application that one worker serves."""
+    """Build the application that one worker serves: the API, the sockets and the scheduler."""
+    hub = SocketHub()
+
+    @asynccontextmanager
+    async def run_background_services(_: FastAPI) -> AsyncIterator[None]:
+        async with run_listener(hub):
+            with run_scheduler():
+                yield
+
+    api = RequestLogMiddleware(BodyLimitErrorMiddleware(create_api(run_background_services)))
     return CORSMiddleware(
-        RequestLogMiddleware(BodyLimitErrorMiddleware(create_api())),
+        socketio.ASGIApp(hub.server, api),
         allow_origins=get_settings().cors_origins,
         allow_methods=["*"],
         allow_headers=["*"],

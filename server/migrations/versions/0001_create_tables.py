@@ -129,6 +129,20 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "job_runs",
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("job_name", sa.Text(), nullable=False),
+        sa.Column("period_start", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["centers.id"],
+            name=op.f("fk_job_runs_center_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("center_id", "job_name", "period_start", name=op.f("pk_job_runs")),
+    )
+    op.create_table(
         "packing_materials",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("center_id", sa.Uuid(), nullable=False),
