@@ -2,11 +2,7 @@ from datetime import timedelta
 
 import time_machine
 
-from tests.factories import PASSWORD
-
-
-def post_login(client, email, password=PASSWORD):
-    return client.post("/auth/login", json={"email": email, "password": password})
+from tests.accounts.requests import post_login
 
 
 def test_sign_in_returns_role_and_center(center, anonymous_client):

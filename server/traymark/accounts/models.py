@@ -58,6 +58,33 @@ class User(EditableRecord, kw_only=True):
     def permissions(self) -> frozenset[Permission]:
         return get_permissions(self.role, self.extra_stations)
 
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
+
+
+class AccessCode(Base, kw_only=True):
+    """A one-time code with which a user sets a password, after an invitation or for a reset."""
+
+    __tablename__ = "access_codes"
+
+    center_id: Mapped[UUID] = mapped_column(reference_table("centers"))
+    user_id: Mapped[UUID] = mapped_column(reference_table("users"), primary_key=True)
+    # Anyone can request a reset, so that code must not replace an administrator's.
+    is_self_service: Mapped[bool] = mapped_column(primary_key=True)
+    code_digest: Mapped[str]
+    expires_at: Mapped[datetime]
+
+
+class AttemptCounter(Base, kw_only=True):
+    """Counts attempts for an email address. It has no center, as the address may have no user."""
+
+    __tablename__ = "attempt_counters"
+
+    key_digest: Mapped[str] = mapped_column(primary_key=True)
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
 
 class DeviceSignIn(Base, kw_only=True):
     """Proof that a user signed in on a device, which may then send entries in their name."""
@@ -78,11 +105,17 @@ class AuditAction(StrEnum):
     RECORD_CREATED = "record_created"
     RECORD_UPDATED = "record_updated"
     IMPORT = "import"
+    ACCESS_CODE_ISSUED = "access_code_issued"
+    PASSWORD_CHANGED = "password_changed"
 
 
 class AuditEntry(CenterRecord, kw_only=True):
     __tablename__ = "audit_entries"
-    __table_args__ = (Index(None, "center_id", "at", "id"),)
+    __table_args__ = (
+        Index(None, "center_id", "at", "id"),
+        Index(None, "center_id", "action", "at", "id"),
+        Index(None, "user_id", "at", "id"),
+    )
 
     user_id: Mapped[UUID] = mapped_column(reference_table("users"))
     at: Mapped[datetime]

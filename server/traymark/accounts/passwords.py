@@ -1,4 +1,8 @@
+import hmac
+
 from passlib.context import CryptContext
+
+from traymark.core.settings import get_settings
 
 password_context = CryptContext(schemes=["argon2"])
 
@@ -10,3 +14,9 @@ def hash_password(password: str) -> str:
 def verify_password(password: str, password_hash: str | None) -> bool:
     """Take as long without `password_hash` as with one, so timing reveals no address."""
     return password_context.verify(password, password_hash)
+
+
+def compute_digest(text: str) -> str:
+    """Return a hash of `text` that cannot be searched without the server's secret key."""
+    secret_key = get_settings().secret_key.get_secret_value()
+    return hmac.digest(secret_key.encode(), text.encode(), "sha256").hex()

@@ -48,3 +48,7 @@ class ConflictError(ApiError):
 
 class InvalidInputError(ApiError):
     status_code = 422
+
+
+class TooManyRequestsError(ApiError):
+    status_code = 429
