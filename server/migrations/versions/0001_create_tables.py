@@ -10,6 +10,16 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "attempt_counters",
+        sa.Column("key_digest", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_digest", name=op.f("pk_attempt_counters")),
+    )
+    op.create_index(
+        op.f("ix_attempt_counters_expires_at"), "attempt_counters", ["expires_at"], unique=False
+    )
+    op.create_table(
         "centers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("center_id", sa.Uuid(), nullable=False),
@@ -143,6 +153,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("center_id", "job_name", "period_start", name=op.f("pk_job_runs")),
     )
     op.create_table(
+        "outbox_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["centers.id"],
+            name=op.f("fk_outbox_mails_center_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_mails")),
+    )
+    op.create_index(
+        op.f("ix_outbox_mails_next_attempt_at"),
+        "outbox_mails",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("sent_at IS NULL"),
+    )
+    op.create_table(
         "packing_materials",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("center_id", sa.Uuid(), nullable=False),
@@ -260,6 +296,29 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "access_codes",
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_self_service", sa.Boolean(), nullable=False),
+        sa.Column("code_digest", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["centers.id"],
+            name=op.f("fk_access_codes_center_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_access_codes_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("user_id", "is_self_service", name=op.f("pk_access_codes")),
+    )
+    op.create_table(
         "audit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("center_id", sa.Uuid(), nullable=False),
@@ -276,6 +335,8 @@ def upgrade() -> None:
                 "record_created",
                 "record_updated",
                 "import",
+                "access_code_issued",
+                "password_changed",
                 name="auditaction",
                 native_enum=False,
                 length=32,
@@ -303,9 +364,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
     )
     op.create_index(
+        op.f("ix_audit_entries_center_id_action_at_id"),
+        "audit_entries",
+        ["center_id", "action", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_audit_entries_center_id_at_id"),
         "audit_entries",
         ["center_id", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_entries_user_id_at_id"),
+        "audit_entries",
+        ["user_id", "at", "id"],
         unique=False,
     )
     op.create_table(

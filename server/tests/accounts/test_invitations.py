@@ -3,7 +3,13 @@ from datetime import timedelta
 import pytest
 import time_machine
 
-from tests.accounts.requests import NEW_PASSWORD, post_login, post_set_password, post_user, read_mailed_code
+from tests.accounts.requests import (
+    NEW_PASSWORD,
+    post_login,
+    post_set_password,
+    post_user,
+    read_mailed_code,
+)
 from tests.helpers import run_concurrently
 from traymark.core.mail import OutboxMail
 
@@ -118,7 +124,7 @@ def test_invitation_is_written_in_the_center_language(center):
 
 
 @pytest.mark.usefixtures("mail_enabled")
-def test_admin_can_read_a_code_in_place_of_mailing_it(center):
+def test_admin_can_read_a_code_instead_of_mailing_it(center):
     user = center.add_user("nurse")
 
     response = center.admin.post(f"/users/{user.id}/access-codes", json={"preferMail": False})

@@ -1,33 +1,26 @@
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, or_, select, tuple_
+from sqlalchemy import ColumnElement, or_, select
 from sqlalchemy.orm import Session
 
 from traymark.accounts.models import AuditEntry, Center, User
 from traymark.accounts.schemas import AuditEntryRead, AuditLogQuery
 from traymark.core.clock import get_day_start
-from traymark.core.records import get_record
+from traymark.core.pagination import build_page, select_page
 from traymark.core.schemas import Page
 
 
 def list_audit_entries(
     session: Session, center: Center, filters: AuditLogQuery
 ) -> Page[AuditEntryRead]:
-    """Return the newest entries first. The cursor is the id of the last entry returned."""
     query = (
         select(*AuditEntry.__table__.columns, User.display_name.label("user_name"))
         .join(User, User.id == AuditEntry.user_id)
         .where(AuditEntry.center_id == center.id, *build_conditions(center, filters))
-        .order_by(AuditEntry.at.desc(), AuditEntry.id.desc())
-        .limit(filters.limit + 1)
     )
-    if filters.cursor:
-        last_entry = get_record(session, AuditEntry, center.id, filters.cursor)
-        query = query.where(tuple_(AuditEntry.at, AuditEntry.id) < (last_entry.at, last_entry.id))
-    rows = session.execute(query).all()
-    entries = [AuditEntryRead.model_validate(row) for row in rows[: filters.limit]]
-    has_more = len(rows) > filters.limit
-    return Page(items=entries, next_cursor=str(entries[-1].id) if has_more else None)
+    rows = session.execute(select_page(query, filters, AuditEntry.at, AuditEntry.id))
+    entries = [AuditEntryRead.model_validate(row) for row in rows]
+    return build_page(entries, filters, lambda entry: (entry.at, entry.id))
 
 
 def build_conditions(center: Center, filters: AuditLogQuery) -> list[ColumnElement[bool]]:

@@ -8,7 +8,8 @@ from pydantic import AfterValidator, EmailStr, Field
 
 from traymark.accounts.models import AuditAction, CenterType, Language
 from traymark.accounts.permissions import STATIONS, Permission, Role
-from traymark.core.schemas import DEFAULT_PAGE_SIZE, Code, Day, Name, PageSize, Schema
+from traymark.core.pagination import PageQuery
+from traymark.core.schemas import Code, Day, Name, Schema
 
 MIN_PASSWORD_LENGTH = 10
 MAX_PASSWORD_LENGTH = 200
@@ -132,14 +133,12 @@ class DeviceNumberRead(Schema):
     device_number: int
 
 
-class AuditLogQuery(Schema):
+class AuditLogQuery(PageQuery):
     action: list[AuditAction] = []
     user_id: UUID | None = None
     from_date: Day | None = None
     to_date: Day | None = None
     search: Name | None = None
-    cursor: UUID | None = None
-    limit: PageSize = DEFAULT_PAGE_SIZE
 
 
 class AuditEntryRead(Schema):
