@@ -1379,4 +1379,17 @@ def upgrade() -> None:
         ["center_id", "change_number", "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_refused_events_center_id_received_at_id"),
+        "refused_events",
+        ["center_id", "received_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_refused_events_open",
+        "refused_events",
+        ["center_id", "received_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("resolution IS NULL"),
+    )
     op.create_index(op.f("ix_refused_events_pack_id"), "refused_events", ["pack_id"], unique=False)

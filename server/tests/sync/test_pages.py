@@ -1,4 +1,13 @@
+from concurrent.futures import ThreadPoolExecutor
+
+from sqlalchemy import text
+
 from tests.event_builders import send_event
+from tests.helpers import capture_statements
+from tests.processes import wait_until
+from traymark.core.database import open_session
+from traymark.core.writes import open_write
+from traymark.packs.models import Pack
 
 
 def read_pages(client, since="", limit=1000):
@@ -48,3 +57,74 @@ def test_cursor_of_another_epoch_resets_the_working_set(center, other_center):
     cursor = read_pages(other_center.admin)[-1]["cursor"]
 
     assert read_pages(center.admin, cursor)[0]["isReset"]
+
+
+def test_unreadable_cursor_resets_the_working_set(center):
+    assert read_pages(center.admin, "not.a.cursor")[0]["isReset"]
+
+
+def test_first_page_counts_the_working_set(center):
+    center.add_packs("sterile", 12)
+
+    pages = read_pages(center.admin, limit=5)
+
+    row_count = sum(len(rows) for page in pages for rows in page["changes"].values())
+    assert pages[0]["totalCount"] == row_count
+
+
+def test_pack_that_leaves_during_a_first_sync_is_reported_as_removed(center):
+    pack = center.add_pack("used")
+    row_count = read_pages(center.admin)[0]["totalCount"]
+    first_page = center.admin.get("/sync", params={"limit": row_count}).json()
+
+    send_event(center, "collected", center.create_barcode(), previousBarcode=pack.barcode)
+
+    assert list_pack_ids([first_page]) == [str(pack.id)]
+    assert read_pages(center.admin, first_page["cursor"])[-1]["removed"] == {
+        "packs": [str(pack.id)]
+    }
+
+
+def count_blocked_transactions():
+    query = text(
+        "SELECT count(*) FROM pg_stat_activity "
+        "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+    with open_session() as session:
+        return session.scalar(query)
+
+
+def test_sync_between_two_overlapping_transactions_misses_neither(center):
+    first_pack, second_pack = center.add_packs("sterile", 2)
+    cursor = read_pages(center.admin)[-1]["cursor"]
+
+    with ThreadPoolExecutor() as executor, open_write(center.id) as write:
+        write.session.get_one(Pack, first_pack.id).name = "First"
+        write.session.flush()
+        second_write = executor.submit(center.update_record, second_pack, name="Second")
+        wait_until(lambda: second_write.done() or count_blocked_transactions(), "the second write")
+        pages = read_pages(center.admin, cursor)
+    pages += read_pages(center.admin, pages[-1]["cursor"])
+
+    assert list_pack_ids(pages) == sorted([str(first_pack.id), str(second_pack.id)])
+
+
+def test_sync_holds_no_rate_or_patient_reference(center):
+    send_event(center, "used", center.add_pack("dispatched").barcode)
+    send_event(center, "used", center.add_pack("recalled").barcode)
+
+    body = center.admin.get("/sync").text
+
+    assert "P-1001" not in body
+    assert "rateCents" not in body
+
+
+def test_statement_count_does_not_grow_with_the_working_set(center):
+    statement_counts = []
+    for pack_count in (1, 100):
+        center.add_packs("sterile", pack_count)
+        with capture_statements() as statements:
+            center.admin.get("/sync")
+        statement_counts.append(len(statements))
+
+    assert statement_counts[0] == statement_counts[1]

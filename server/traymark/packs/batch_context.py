@@ -1,6 +1,6 @@
 """Everything that a batch of events reads, loaded in a fixed number of statements."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 from typing import TypeVar
 from uuid import UUID
@@ -58,6 +58,10 @@ class BatchContext:
             raise ConflictError(PackErrorCode.PACK_UNKNOWN, f"Pack {barcode} does not exist")
         return self.packs_by_barcode[barcode]
 
+    def get_credited_user_id(self, author_id: UUID | None) -> UUID:
+        """An entry whose author cannot be verified is credited to its sender."""
+        return author_id if author_id and author_id in self.authors else self.sender.user.id
+
     def build_event_values(self, event: BaseEvent) -> EventValues:
         return EventValues(
             at=event.at,
@@ -80,7 +84,9 @@ def get_dept_id(event: DeviceEvent) -> UUID | None:
     return None
 
 
-def load_batch_context(write: Write, sender: Actor, events: Sequence[DeviceEvent]) -> BatchContext:
+def load_batch_context(
+    write: Write, sender: Actor, events: Sequence[DeviceEvent], author_ids: Collection[UUID]
+) -> BatchContext:
     session, center_id = write.session, write.center_id
     packs = lock_packs(write, events)
     packings = [event for event in events if isinstance(event, PackedEvent)]
@@ -98,7 +104,7 @@ def load_batch_context(write: Write, sender: Actor, events: Sequence[DeviceEvent
     return BatchContext(
         write=write,
         sender=sender,
-        authors=load_authors(session, sender, {event.user_id for event in events}),
+        authors=load_authors(session, sender, author_ids),
         packs_by_barcode=packs,
         taken_pack_ids=load_taken_pack_ids(write, new_packs),
         revisions=load_records(session, TemplateRevision, center_id, revision_ids),

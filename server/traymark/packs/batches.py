@@ -56,6 +56,10 @@ class InvalidItem:
     def client_id(self) -> UUID | None:
         return self.content.client_id
 
+    @property
+    def user_id(self) -> UUID | None:
+        return self.content.user_id
+
 
 def parse_item(raw_item: object) -> DeviceEvent | InvalidItem:
     try:
@@ -74,7 +78,8 @@ def apply_batch(
         for item in items
         if not isinstance(item, InvalidItem) and item.client_id not in known_results
     ]
-    context = load_batch_context(write, sender, new_events)
+    author_ids = {item.user_id for item in items if item.user_id}
+    context = load_batch_context(write, sender, new_events, author_ids)
     results = [process_item(context, item, known_results) for item in items]
     conflict = next((item for item in results if item.outcome is EventOutcome.CONFLICT), None)
     return EventBatchResult(

@@ -62,6 +62,10 @@ def check_dispatch(context: BatchContext, pack: Pack, event: DispatchedEvent) ->
     # The server's clock decides, because a slow device clock would backdate the dispatch.
     if pack.expires_at is None or pack.expires_at <= context.write.now:
         raise ConflictError(PackErrorCode.PACK_EXPIRED, "Pack is in state expired")
+    # A refused dispatch that was confirmed before the pack's release leaves it in this state.
+    if pack.dept_id is not None:
+        detail = f"Pack is in state {pack.status}, but it is at department {pack.dept_id}"
+        raise ConflictError(PackErrorCode.PACK_STATE, detail)
     if pack.use_reported_at is not None and pack.use_reported_at < event.at:
         detail = f"Pack is in state {pack.status}, but its use was reported before this dispatch"
         raise ConflictError(PackErrorCode.PACK_ALREADY_USED, detail)

@@ -117,6 +117,14 @@ class RefusedEvent(SyncedRecord, kw_only=True):
         build_sync_index(),
         UniqueConstraint("center_id", "client_id"),
         Index(None, "center_id", "barcode"),
+        Index(None, "center_id", "received_at", "id"),
+        Index(
+            "ix_refused_events_open",
+            "center_id",
+            "received_at",
+            "id",
+            postgresql_where=text("resolution IS NULL"),
+        ),
     )
     sync_topic: ClassVar[str] = "pack"
 

@@ -162,7 +162,7 @@ def build_count_lines(
 def clear_packing(pack: Pack) -> None:
     """Forget the wrapping of a pack that was opened. Its packed event keeps the values."""
     pack.material_name = pack.packer_id = pack.checker_id = None
-    pack.packed_at = pack.expires_at = None
+    pack.packed_at = pack.expires_at = pack.dept_id = None
     pack.is_incomplete = False
 
 

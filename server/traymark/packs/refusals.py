@@ -11,7 +11,13 @@ from traymark.packs.barcodes import Barcode
 from traymark.packs.batch_context import BatchContext, HeldUse, get_dept_id
 from traymark.packs.distribution import happened_after, record_patient_use
 from traymark.packs.errors import PackErrorCode
-from traymark.packs.event_schemas import CollectedEvent, DeviceEvent, DispatchedEvent, UsedEvent
+from traymark.packs.event_schemas import (
+    CollectedEvent,
+    DeviceEvent,
+    DispatchedEvent,
+    PackedEvent,
+    UsedEvent,
+)
 from traymark.packs.models import Pack, RefusalOutcome, RefusedEvent
 from traymark.packs.transitions import EventType, PackStatus
 from traymark.quality.issues import open_issue
@@ -36,6 +42,7 @@ class MalformedEvent(Schema):
     """What can still be read of an item that failed validation."""
 
     client_id: Salvaged[UUID] = None
+    user_id: Salvaged[UUID] = None
     type: Salvaged[EventType] = None
     barcode: Salvaged[Barcode] = None
     at: Salvaged[Instant] = None
@@ -51,7 +58,7 @@ def record_malformed_event(
         outcome=RefusalOutcome.INVALID,
         code=CoreErrorCode.INVALID_INPUT,
         detail=detail,
-        user_id=context.sender.user.id,
+        user_id=context.get_credited_user_id(item.user_id),
         sent_by=context.sender.user.id,
         at=min(item.at or write.now, write.now),
         received_at=write.now,
@@ -74,14 +81,14 @@ def record_refusal(context: BatchContext, event: DeviceEvent, error: ApiError) -
         outcome=RefusalOutcome.CONFLICT if is_conflict else RefusalOutcome.INVALID,
         code=error.code,
         detail=error.detail,
-        user_id=context.authors.get(event.user_id, context.sender.user).id,
+        user_id=context.get_credited_user_id(event.user_id),
         sent_by=context.sender.user.id,
         at=event.at,
         received_at=write.now,
         type=EventType(event.type),
         barcode=event.barcode,
         pack_id=pack.id if pack else None,
-        pack_name=pack.name if pack else None,
+        pack_name=pack.name if pack else get_new_pack_name(context, event),
         pack_status=pack.status if pack else None,
         dept_id=dept_id if dept_id in context.departments else None,
         payload=event.model_dump(mode="json", exclude={"patient_ref"}),
@@ -99,6 +106,13 @@ def record_refusal(context: BatchContext, event: DeviceEvent, error: ApiError) -
     if isinstance(event, UsedEvent):
         record_refused_use(context, pack, event, refusal)
     return refusal
+
+
+def get_new_pack_name(context: BatchContext, event: DeviceEvent) -> str | None:
+    if not isinstance(event, CollectedEvent | PackedEvent) or event.new_pack is None:
+        return None
+    revision = context.revisions.get(event.new_pack.template_revision_id)
+    return revision.name if revision else None
 
 
 def was_unsafe(
