@@ -551,6 +551,18 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_quality_issues_center_id_status_created_at_id"),
+        "quality_issues",
+        ["center_id", "status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_quality_issues_center_id_type_created_at_id"),
+        "quality_issues",
+        ["center_id", "type", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_quality_issues_load_ids"),
         "quality_issues",
         ["load_ids"],
@@ -600,6 +612,48 @@ def upgrade() -> None:
         "set_templates",
         ["center_id", "change_number", "id"],
         unique=False,
+    )
+    op.create_table(
+        "issue_status_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("issue_id", sa.Uuid(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "investigating", "closed", name="issuestatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("finding", sa.Text(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["centers.id"],
+            name=op.f("fk_issue_status_changes_center_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["issue_id"],
+            ["quality_issues.id"],
+            name=op.f("fk_issue_status_changes_issue_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_issue_status_changes_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_issue_status_changes")),
+    )
+    op.create_index(
+        op.f("ix_issue_status_changes_issue_id"), "issue_status_changes", ["issue_id"], unique=False
     )
     op.create_table(
         "loads",

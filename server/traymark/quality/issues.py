@@ -3,10 +3,16 @@ from uuid import UUID
 
 from traymark.accounts.authentication import Actor
 from traymark.accounts.devices import load_authors
-from traymark.core.errors import CoreErrorCode, InvalidInputError
+from traymark.core.errors import ConflictError, CoreErrorCode, InvalidInputError
 from traymark.core.writes import Write
-from traymark.quality.models import IssueOrigin, IssueType, QualityIssue
-from traymark.quality.schemas import IssueReport
+from traymark.quality.models import (
+    IssueOrigin,
+    IssueStatus,
+    IssueStatusChange,
+    IssueType,
+    QualityIssue,
+)
+from traymark.quality.schemas import IssueReport, IssueStatusInput
 
 
 def open_issue(
@@ -56,3 +62,30 @@ def report_issue(write: Write, report: IssueReport, sender: Actor) -> QualityIss
     issue.id = report.id
     issue.created_at = min(report.at, write.now)
     return issue
+
+
+def change_issue_status(
+    write: Write, issue: QualityIssue, change: IssueStatusInput, user_id: UUID
+) -> None:
+    """A repeat changes nothing. A change based on an outdated status is a conflict."""
+    if (issue.status, issue.finding) == (change.status, change.finding):
+        return
+    if issue.status is not change.previous_status:
+        detail = f"Issue {issue.id} has status {issue.status}, not {change.previous_status}"
+        raise ConflictError(CoreErrorCode.VERSION_CONFLICT, detail)
+    is_closed = change.status is IssueStatus.CLOSED
+    issue.status = change.status
+    issue.finding = change.finding
+    issue.closed_by = user_id if is_closed else None
+    issue.closed_at = write.now if is_closed else None
+    write.session.add(
+        IssueStatusChange(
+            center_id=write.center_id,
+            issue_id=issue.id,
+            change_number=write.change_number,
+            status=change.status,
+            finding=change.finding,
+            user_id=user_id,
+            at=write.now,
+        )
+    )

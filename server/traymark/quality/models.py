@@ -3,10 +3,10 @@ from enum import StrEnum
 from typing import ClassVar
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import BigInteger, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from traymark.core.models import SyncedRecord, build_sync_index, reference_table
+from traymark.core.models import CenterRecord, SyncedRecord, build_sync_index, reference_table
 
 
 class IssueType(StrEnum):
@@ -45,6 +45,8 @@ class QualityIssue(SyncedRecord, kw_only=True):
     __table_args__ = (
         build_sync_index(),
         Index(None, "center_id", "created_at", "id"),
+        Index(None, "center_id", "status", "created_at", "id"),
+        Index(None, "center_id", "type", "created_at", "id"),
         Index(None, "pack_ids", postgresql_using="gin"),
         Index(None, "load_ids", postgresql_using="gin"),
     )
@@ -63,3 +65,17 @@ class QualityIssue(SyncedRecord, kw_only=True):
     finding: Mapped[str | None] = mapped_column(default=None)
     closed_by: Mapped[UUID | None] = mapped_column(reference_table("users"), default=None)
     closed_at: Mapped[datetime | None] = mapped_column(default=None)
+
+
+class IssueStatusChange(CenterRecord, kw_only=True):
+    """One step of an issue's history. It keeps a finding that a later closure replaces."""
+
+    __tablename__ = "issue_status_changes"
+
+    issue_id: Mapped[UUID] = mapped_column(reference_table("quality_issues"), index=True)
+    # The number of the write, which orders the changes whatever the clock says.
+    change_number: Mapped[int] = mapped_column(BigInteger)
+    status: Mapped[IssueStatus]
+    finding: Mapped[str | None]
+    user_id: Mapped[UUID] = mapped_column(reference_table("users"))
+    at: Mapped[datetime]

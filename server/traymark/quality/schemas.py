@@ -1,8 +1,8 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from traymark.core.schemas import Instant, Note, Schema
 from traymark.quality.models import IssueOrigin, IssueStatus, IssueType
@@ -18,6 +18,18 @@ class IssueReport(Schema):
     description: Note
     pack_ids: Annotated[list[UUID], Field(max_length=MAX_REPORTED_LINKS)] = []
     load_ids: Annotated[list[UUID], Field(max_length=MAX_REPORTED_LINKS)] = []
+
+
+class IssueStatusInput(Schema):
+    status: IssueStatus
+    previous_status: IssueStatus = Field(description="The status that the editor saw")
+    finding: Note | None = None
+
+    @model_validator(mode="after")
+    def check_finding(self) -> Self:
+        if (self.status is IssueStatus.CLOSED) != (self.finding is not None):
+            raise ValueError("finding is required for status closed, and for no other status")
+        return self
 
 
 class IssueSummary(Schema):
