@@ -1,4 +1,5 @@
 import sys
+from pathlib import Path
 from typing import Annotated
 
 import typer
@@ -12,6 +13,13 @@ from traymark.core.error_handlers import describe_validation_errors
 from traymark.core.errors import ApiError
 from traymark.core.migrations import is_database_migrated, run_migrations
 from traymark.core.settings import get_settings
+from traymark.operations.backups import (
+    BackupError,
+    create_backup,
+    find_damaged_media,
+    restore_backup,
+)
+from traymark.operations.device_numbers import DEFAULT_DEVICE_NUMBER_GAP
 from traymark.operations.logs import build_log_config
 
 # A proxy must close an idle connection before the server does; 60 s is the usual proxy default.
@@ -91,6 +99,28 @@ def add_center(
     typer.echo(f"Created {center.name}. Sign in as {admin.email}.")
 
 
+@app.command("backup")
+def back_up_server(directory: Path) -> None:
+    """Copy the database and the media into the new DIRECTORY. The server may keep running."""
+    create_backup(directory)
+    typer.echo(f"Wrote the backup to {directory}.")
+
+
+@app.command("restore")
+def restore_server(
+    directory: Path,
+    device_number_gap: Annotated[
+        int,
+        typer.Option(min=1, max=50_000, help="More than any center has issued since the backup."),
+    ] = DEFAULT_DEVICE_NUMBER_GAP,
+) -> None:
+    """Restore the backup in DIRECTORY into the empty database at DATABASE_URL."""
+    restore_backup(directory, device_number_gap)
+    typer.echo("Restored. Enter again what happened after the backup, recalls first.")
+    if damaged_paths := find_damaged_media():
+        sys.exit("\n".join(["These media files are missing or damaged:", *map(str, damaged_paths)]))
+
+
 def main() -> None:
     try:
         app()
@@ -98,5 +128,7 @@ def main() -> None:
         sys.exit(f"Invalid {error.title}: {describe_validation_errors(error.errors())}")
     except ApiError as error:
         sys.exit(error.detail)
+    except (BackupError, OSError) as error:
+        sys.exit(str(error))
     except OperationalError as error:
         sys.exit(f"PostgreSQL does not answer at DATABASE_URL: {error.orig}")
