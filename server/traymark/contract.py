@@ -13,6 +13,7 @@ from traymark.media import schemas as media_schemas
 from traymark.packs import event_schemas
 from traymark.packs.batches import EVENT_PERMISSIONS
 from traymark.packs.transitions import TRANSITIONS
+from traymark.trace.patient_schemas import MAX_SEARCH_DAYS
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
 OPENAPI_PATH = SERVER_DIRECTORY / "openapi.json"
@@ -38,6 +39,7 @@ def build_rules_module() -> str:
             "maxShelfLifeDays": catalog_schemas.MAX_SHELF_LIFE_DAYS,
             "maxBatchSize": event_schemas.MAX_BATCH_SIZE,
             "maxPatientRefLength": event_schemas.MAX_PATIENT_REF_LENGTH,
+            "maxSearchDays": MAX_SEARCH_DAYS,
             "maxMediaBytes": media_schemas.MAX_MEDIA_BYTES,
             "maxVideoSeconds": media_schemas.MAX_VIDEO_SECONDS,
             "maxAudioSeconds": media_schemas.MAX_AUDIO_SECONDS,

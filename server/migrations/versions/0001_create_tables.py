@@ -382,6 +382,72 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "corrections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("barcode", sa.Text(), nullable=False),
+        sa.Column("corrected_client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "patient_ref",
+                "void_use",
+                "department",
+                "rate",
+                "void_dispatch",
+                name="correctionkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("previous_patient_ref", sa.Text(), nullable=True),
+        sa.Column("patient_ref", sa.Text(), nullable=True),
+        sa.Column("previous_dept_id", sa.Uuid(), nullable=True),
+        sa.Column("dept_id", sa.Uuid(), nullable=True),
+        sa.Column("previous_rate_cents", sa.BigInteger(), nullable=True),
+        sa.Column("rate_cents", sa.BigInteger(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["centers.id"],
+            name=op.f("fk_corrections_center_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["dept_id"],
+            ["departments.id"],
+            name=op.f("fk_corrections_dept_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["previous_dept_id"],
+            ["departments.id"],
+            name=op.f("fk_corrections_previous_dept_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_corrections_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_corrections")),
+    )
+    op.create_index(
+        op.f("ix_corrections_center_id_barcode"),
+        "corrections",
+        ["center_id", "barcode"],
+        unique=False,
+    )
+    op.create_table(
         "device_sign_ins",
         sa.Column("center_id", sa.Uuid(), nullable=False),
         sa.Column("device_id", sa.Uuid(), nullable=False),
@@ -1050,6 +1116,32 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_packs_center_id_created_at_id"),
+        "packs",
+        ["center_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_packs_center_id_status_created_at"),
+        "packs",
+        ["center_id", "status", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_packs_dept_id"),
+        "packs",
+        ["dept_id"],
+        unique=False,
+        postgresql_where=sa.text("dept_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_packs_owner_dept_id"), "packs", ["owner_dept_id"], unique=False)
+    op.create_index(
+        op.f("ix_packs_template_id_created_at"),
+        "packs",
+        ["template_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
         "ix_packs_working_set",
         "packs",
         ["center_id", "change_number", "id"],
@@ -1182,6 +1274,12 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "center_id", "client_id", name=op.f("uq_patient_uses_center_id_client_id")
         ),
+    )
+    op.create_index(
+        op.f("ix_patient_uses_center_id_barcode"),
+        "patient_uses",
+        ["center_id", "barcode"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_patient_uses_center_id_normalized_patient_ref"),

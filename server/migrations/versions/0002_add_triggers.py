@@ -11,6 +11,7 @@ APPEND_ONLY_TABLES = (
     "machine_tests",
     "template_revisions",
     "audit_entries",
+    "corrections",
 )
 
 

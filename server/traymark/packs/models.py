@@ -24,6 +24,11 @@ class Pack(SyncedRecord, kw_only=True):
             postgresql_where=text("is_in_working_set"),
         ),
         UniqueConstraint("center_id", "barcode"),
+        Index(None, "center_id", "created_at", "id"),
+        Index(None, "center_id", "status", "created_at"),
+        Index(None, "template_id", "created_at"),
+        Index(None, "owner_dept_id"),
+        Index(None, "dept_id", postgresql_where=text("dept_id IS NOT NULL")),
     )
     sync_topic: ClassVar[str] = "pack"
 
@@ -176,6 +181,7 @@ class PatientUse(CenterRecord, kw_only=True):
     __tablename__ = "patient_uses"
     __table_args__ = (
         UniqueConstraint("center_id", "client_id"),
+        Index(None, "center_id", "barcode"),
         Index(None, "center_id", "normalized_patient_ref"),
         Index(None, "center_id", "procedure_date", "id"),
     )

@@ -50,6 +50,7 @@ class EventDetails(Schema):
     is_new_stock: bool | None = None
     rewash_reason: RewashReason | None = None
     recall_reason: RecallReason | None = None
+    corrected_client_id: UUID | None = None
 
 
 class RefusedEventRead(Schema):
