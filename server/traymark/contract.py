@@ -8,6 +8,7 @@ from traymark.accounts.permissions import ROLE_PERMISSIONS, STATIONS
 from traymark.catalog import schemas as catalog_schemas
 from traymark.core import schemas as core_schemas
 from traymark.core.errors import ErrorCode
+from traymark.loads import schemas as load_schemas
 from traymark.main import create_api
 from traymark.media import schemas as media_schemas
 from traymark.packs import event_schemas
@@ -37,6 +38,12 @@ def build_rules_module() -> str:
             "maxQuantity": catalog_schemas.MAX_QUANTITY,
             "maxTemplateItems": catalog_schemas.MAX_TEMPLATE_ITEMS,
             "maxShelfLifeDays": catalog_schemas.MAX_SHELF_LIFE_DAYS,
+            "maxTempC": load_schemas.MAX_TEMP_C,
+            "maxLoadMinutes": load_schemas.MAX_MINUTES,
+            "maxPressureKPa": load_schemas.MAX_PRESSURE_KPA,
+            "maxA0": load_schemas.MAX_A0,
+            "maxCycleNo": load_schemas.MAX_CYCLE_NO,
+            "maxLoadPacks": load_schemas.MAX_LOAD_PACKS,
             "maxBatchSize": event_schemas.MAX_BATCH_SIZE,
             "maxPatientRefLength": event_schemas.MAX_PATIENT_REF_LENGTH,
             "maxSearchDays": MAX_SEARCH_DAYS,

@@ -763,6 +763,7 @@ def upgrade() -> None:
         ),
         sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("released_by", sa.Uuid(), nullable=True),
+        sa.Column("release_client_id", sa.Uuid(), nullable=True),
         sa.Column("ci_pass", sa.Boolean(), nullable=True),
         sa.Column("bi_pass", sa.Boolean(), nullable=True),
         sa.Column("bd_pass", sa.Boolean(), nullable=True),
@@ -842,6 +843,9 @@ def upgrade() -> None:
         ["equipment_id"],
         unique=True,
         postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_loads_equipment_id_ended_at"), "loads", ["equipment_id", "ended_at"], unique=False
     )
     op.create_index(
         op.f("ix_loads_equipment_id_started_at"),
@@ -942,6 +946,8 @@ def upgrade() -> None:
         sa.Column("tested_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("issue_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(
             ["center_id"],
             ["centers.id"],
@@ -953,6 +959,13 @@ def upgrade() -> None:
             ["equipment_id"],
             ["equipment.id"],
             name=op.f("fk_machine_tests_equipment_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["issue_id"],
+            ["quality_issues.id"],
+            name=op.f("fk_machine_tests_issue_id"),
             initially="DEFERRED",
             deferrable=True,
         ),

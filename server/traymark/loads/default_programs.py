@@ -2,15 +2,9 @@ from typing import NamedTuple
 
 from traymark.accounts.models import Language
 from traymark.core.writes import Write
-from traymark.loads.models import LoadKind, Program, ProgramMethod
+from traymark.loads.models import KINDS_BY_METHOD, Program, ProgramMethod
 from traymark.loads.schemas import ProgramLimits
 
-KINDS_BY_METHOD = {
-    ProgramMethod.MACHINE_WASH: LoadKind.WASH,
-    ProgramMethod.MANUAL_WASH: LoadKind.WASH,
-    ProgramMethod.PRE_VACUUM: LoadKind.STERILIZE,
-    ProgramMethod.GRAVITY: LoadKind.STERILIZE,
-}
 PRESSURE_RANGES_BY_TEMPERATURE = {134: (201.7, 229.3), 132: (184.4, 210.7), 121: (102.8, 122.9)}
 TEMPERATURE_BAND_C = 3
 

@@ -34,6 +34,14 @@ class ProgramMethod(StrEnum):
     GRAVITY = "gravity"
 
 
+KINDS_BY_METHOD = {
+    ProgramMethod.MACHINE_WASH: LoadKind.WASH,
+    ProgramMethod.MANUAL_WASH: LoadKind.WASH,
+    ProgramMethod.PRE_VACUUM: LoadKind.STERILIZE,
+    ProgramMethod.GRAVITY: LoadKind.STERILIZE,
+}
+
+
 class MachineTestKind(StrEnum):
     VACUUM = "vacuum"
     BIOLOGICAL = "biological"
@@ -61,6 +69,7 @@ class Load(SyncedRecord, kw_only=True):
         build_sync_index(),
         Index(None, "center_id", "started_at", "id"),
         Index(None, "equipment_id", "started_at"),
+        Index(None, "equipment_id", "ended_at"),
         Index(None, "equipment_id", unique=True, postgresql_where=text("ended_at IS NULL")),
         UniqueConstraint("equipment_id", "cycle_date", "cycle_no"),
     )
@@ -84,9 +93,11 @@ class Load(SyncedRecord, kw_only=True):
     params: Mapped[dict[str, Any]]
     reached_params: Mapped[dict[str, Any] | None] = mapped_column(default=None)
     result: Mapped[LoadResult] = mapped_column(default=LoadResult.RUNNING)
-    # Set while the result is still running if the load waits for its biological indicator.
+    # Frees the machine. The result is still running if the load waits for its biological
+    # indicator, or was entered late and waits for its release.
     ended_at: Mapped[datetime | None] = mapped_column(default=None)
     released_by: Mapped[UUID | None] = mapped_column(reference_table("users"), default=None)
+    release_client_id: Mapped[UUID | None] = mapped_column(default=None)
     ci_pass: Mapped[bool | None] = mapped_column(default=None)
     bi_pass: Mapped[bool | None] = mapped_column(default=None)
     bd_pass: Mapped[bool | None] = mapped_column(default=None)
@@ -112,6 +123,8 @@ class LoadPack(Base, kw_only=True):
 
 
 class MachineTest(CenterRecord, kw_only=True):
+    """A vacuum or biological test of a sterilizer. Its id is the clientId of its request."""
+
     __tablename__ = "machine_tests"
     __table_args__ = (Index(None, "equipment_id", "kind", "tested_at"),)
 
@@ -124,3 +137,6 @@ class MachineTest(CenterRecord, kw_only=True):
     tested_at: Mapped[datetime]
     recorded_at: Mapped[datetime]
     user_id: Mapped[UUID] = mapped_column(reference_table("users"))
+    note: Mapped[str | None] = mapped_column(default=None)
+    # The recall that a failed biological test started.
+    issue_id: Mapped[UUID | None] = mapped_column(reference_table("quality_issues"), default=None)

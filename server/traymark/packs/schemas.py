@@ -51,6 +51,8 @@ class EventDetails(Schema):
     rewash_reason: RewashReason | None = None
     recall_reason: RecallReason | None = None
     corrected_client_id: UUID | None = None
+    # Set on the quarantine of one pack at unloading, whatever the result of its load.
+    is_wet_or_torn: bool | None = None
 
 
 class RefusedEventRead(Schema):
