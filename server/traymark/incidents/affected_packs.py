@@ -4,9 +4,10 @@ from collections import defaultdict
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, func, or_, select, union
+from sqlalchemy import Select, or_, select, union
 from sqlalchemy.orm import Session
 
+from traymark.incidents.issues import LOAD_RECALL_ORIGINS
 from traymark.loads.models import LoadPack
 from traymark.packs.models import Dispatch, Pack, PatientUse, RefusedEvent
 from traymark.packs.transitions import EventType
@@ -21,18 +22,19 @@ class AffectedPack:
     uses: list[PatientUse]
 
 
-def select_affected_pack_ids(issue: QualityIssue) -> CompoundSelect[UUID]:
-    """A pack that went through a later load of the same kind is not affected by the earlier one."""
-    listed_ids = select(func.unnest(QualityIssue.pack_ids)).where(QualityIssue.id == issue.id)
-    member_ids = (
+def select_affected_pack_ids(issue: QualityIssue) -> Select[UUID]:
+    """A recalled load does not affect a member that a later load has processed again."""
+    if issue.origin not in LOAD_RECALL_ORIGINS:
+        return select(Pack.id).where(Pack.center_id == issue.center_id, Pack.id.in_(issue.pack_ids)).correlate(None)
+    return (
         select(Pack.id)
         .join(LoadPack, LoadPack.pack_id == Pack.id)
         .where(
             LoadPack.load_id.in_(issue.load_ids),
             or_(Pack.wash_load_id == LoadPack.load_id, Pack.sterilize_load_id == LoadPack.load_id),
         )
+        .correlate(None)
     )
-    return union(member_ids, listed_ids)
 
 
 def load_affected_packs(session: Session, issue: QualityIssue) -> list[AffectedPack]:
@@ -59,7 +61,7 @@ def load_affected_packs(session: Session, issue: QualityIssue) -> list[AffectedP
 
 
 def load_dispatch_dept_ids(
-    session: Session, pack_ids: CompoundSelect[UUID]
+    session: Session, pack_ids: Select[UUID]
 ) -> defaultdict[UUID, list[UUID]]:
     """A refused dispatch counts until it is resolved. One that happened then has a `Dispatch`."""
     recorded = select(Dispatch.pack_id, Dispatch.dept_id).where(
@@ -71,6 +73,6 @@ def load_dispatch_dept_ids(
         RefusedEvent.resolution.is_(None),
     )
     dept_ids_by_pack = defaultdict(list)
-    for row in session.execute(union(recorded, refused).order_by("dept_id")):
-        dept_ids_by_pack[row.pack_id].append(row.dept_id)
+    for row in session.execute(union(recorded, refused).order_by("dept_id")).mappings():
+        dept_ids_by_pack[row["pack_id"]].append(row["dept_id"])
     return dept_ids_by_pack
