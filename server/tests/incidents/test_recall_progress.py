@@ -3,8 +3,8 @@ import pytest
 from tests.event_builders import send_event
 from tests.helpers import capture_statements
 from tests.load_builders import (
-    record_machine_test,
     recall_load,
+    record_machine_test,
     start_sterilizer_load,
     sterilize_packs,
     wash_packs,
@@ -222,3 +222,13 @@ def test_statement_count_does_not_grow_with_the_load(center, path):
         statement_counts.append(len(statements))
 
     assert statement_counts[0] == statement_counts[1]
+
+
+def test_use_that_arrived_before_its_pack_is_followed_up(center):
+    barcode = center.create_barcode()
+    send_event(center, "used", barcode)
+    pack = center.update_record(center.add_pack("packed"), barcode=barcode)
+
+    issue_id = open_recall(center, sterilize_packs(center, [pack]))
+
+    assert [patient["patientRef"] for patient in list_patients(center, issue_id)] == ["P-1001"]

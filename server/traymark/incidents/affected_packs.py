@@ -1,10 +1,13 @@
-"""The packs that an issue affects, with their departments and uses, in three statements."""
+"""The packs that an issue affects, with their departments and uses, in three statements.
+
+Uses and refusals are matched by barcode, because one that arrived before its pack has no pack id.
+"""
 
 from collections import defaultdict
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Select, or_, select, union
+from sqlalchemy import Subquery, or_, select, union
 from sqlalchemy.orm import Session
 
 from traymark.incidents.issues import LOAD_RECALL_ORIGINS
@@ -22,57 +25,71 @@ class AffectedPack:
     uses: list[PatientUse]
 
 
-def select_affected_pack_ids(issue: QualityIssue) -> Select[UUID]:
+def select_affected_packs(issue: QualityIssue) -> Subquery:
     """A recalled load does not affect a member that a later load has processed again."""
+    query = select(Pack.id, Pack.barcode).where(Pack.center_id == issue.center_id)
     if issue.origin not in LOAD_RECALL_ORIGINS:
-        return select(Pack.id).where(Pack.center_id == issue.center_id, Pack.id.in_(issue.pack_ids)).correlate(None)
+        return query.where(Pack.id.in_(issue.pack_ids)).subquery()
     return (
-        select(Pack.id)
-        .join(LoadPack, LoadPack.pack_id == Pack.id)
+        query.join(LoadPack, LoadPack.pack_id == Pack.id)
         .where(
             LoadPack.load_id.in_(issue.load_ids),
             or_(Pack.wash_load_id == LoadPack.load_id, Pack.sterilize_load_id == LoadPack.load_id),
         )
-        .correlate(None)
+        .subquery()
     )
 
 
 def load_affected_packs(session: Session, issue: QualityIssue) -> list[AffectedPack]:
-    pack_ids = select_affected_pack_ids(issue)
+    affected = select_affected_packs(issue)
     packs = session.scalars(
-        select(Pack)
-        .where(Pack.center_id == issue.center_id, Pack.id.in_(pack_ids))
-        .order_by(Pack.name, Pack.barcode)
+        select(Pack).join(affected, affected.c.id == Pack.id).order_by(Pack.name, Pack.barcode)
     ).all()
-    dept_ids_by_pack = load_dispatch_dept_ids(session, pack_ids)
-    uses_by_pack = defaultdict(list)
-    for use in session.scalars(
-        select(PatientUse).where(PatientUse.pack_id.in_(pack_ids), ~PatientUse.is_void)
-    ):
-        uses_by_pack[use.pack_id].append(use)
+    dept_ids_by_pack = load_dispatch_dept_ids(session, issue.center_id, affected)
+    uses_by_barcode = load_uses(session, issue.center_id, affected)
     return [
         AffectedPack(
             pack,
             dept_ids=list(dict.fromkeys(filter(None, [pack.dept_id, *dept_ids_by_pack[pack.id]]))),
-            uses=uses_by_pack[pack.id],
+            uses=uses_by_barcode[pack.barcode],
         )
         for pack in packs
     ]
 
 
 def load_dispatch_dept_ids(
-    session: Session, pack_ids: Select[UUID]
+    session: Session, center_id: UUID, affected: Subquery
 ) -> defaultdict[UUID, list[UUID]]:
     """A refused dispatch counts until it is resolved. One that happened then has a `Dispatch`."""
-    recorded = select(Dispatch.pack_id, Dispatch.dept_id).where(
-        Dispatch.pack_id.in_(pack_ids), ~Dispatch.is_void
+    recorded = (
+        select(affected.c.id, Dispatch.dept_id)
+        .join(Dispatch, Dispatch.pack_id == affected.c.id)
+        .where(~Dispatch.is_void)
     )
-    refused = select(RefusedEvent.pack_id, RefusedEvent.dept_id).where(
-        RefusedEvent.pack_id.in_(pack_ids),
-        RefusedEvent.type == EventType.DISPATCHED,
-        RefusedEvent.resolution.is_(None),
+    refused = (
+        select(affected.c.id, RefusedEvent.dept_id)
+        .join(RefusedEvent, RefusedEvent.barcode == affected.c.barcode)
+        .where(
+            RefusedEvent.center_id == center_id,
+            RefusedEvent.type == EventType.DISPATCHED,
+            RefusedEvent.resolution.is_(None),
+        )
     )
     dept_ids_by_pack = defaultdict(list)
     for row in session.execute(union(recorded, refused).order_by("dept_id")).mappings():
-        dept_ids_by_pack[row["pack_id"]].append(row["dept_id"])
+        dept_ids_by_pack[row["id"]].append(row["dept_id"])
     return dept_ids_by_pack
+
+
+def load_uses(
+    session: Session, center_id: UUID, affected: Subquery
+) -> defaultdict[str, list[PatientUse]]:
+    query = (
+        select(PatientUse)
+        .join(affected, affected.c.barcode == PatientUse.barcode)
+        .where(PatientUse.center_id == center_id, ~PatientUse.is_void)
+    )
+    uses_by_barcode = defaultdict(list)
+    for use in session.scalars(query):
+        uses_by_barcode[use.barcode].append(use)
+    return uses_by_barcode

@@ -37,7 +37,7 @@ def build_follow_up_list(session: Session, issue: QualityIssue, reader: User) ->
         reader,
         AuditAction.PATIENT_SEARCH,
         subject=issue,
-        details={"resultCount": len(patients)},
+        details={"barcodes": [use.barcode for use, _ in uses]},
     )
     return FollowUpList(patients=list(patients.values()), generated_at=get_current_time())
 

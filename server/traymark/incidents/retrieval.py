@@ -11,7 +11,7 @@ from traymark.core.errors import NotFoundError
 from traymark.incidents.affected_packs import (
     AffectedPack,
     load_affected_packs,
-    select_affected_pack_ids,
+    select_affected_packs,
 )
 from traymark.incidents.issues import LOAD_RECALL_ORIGINS, load_linked_loads
 from traymark.incidents.schemas import RecallProgress, RetrievalGroup, RetrievalPack
@@ -64,7 +64,7 @@ def build_recall_progress(session: Session, issue: QualityIssue) -> RecallProgre
 def load_found_used_pack_ids(session: Session, issue: QualityIssue) -> set[UUID]:
     """Return the packs that reached Collect used, although no dispatch was recorded."""
     query = select(ProcessEvent.pack_id).where(
-        ProcessEvent.pack_id.in_(select_affected_pack_ids(issue)),
+        ProcessEvent.pack_id.in_(select(select_affected_packs(issue).c.id)),
         ProcessEvent.type == EventType.RECALLED,
         ProcessEvent.details["recall_reason"].as_string() == RecallReason.CAME_BACK_USED,
     )

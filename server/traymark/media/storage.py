@@ -45,7 +45,7 @@ def store_media(
     try:
         write_media_file(get_media_path(media.center_id, media.sha256), content)
     except OSError as error:
-        logger.error("Cannot write to MEDIA_DIRECTORY: %s", error)
+        logger.error("Cannot write to MEDIA_DIRECTORY", exc_info=error)
         raise MediaStorageError(error) from error
     session.execute(insert(Media).values(asdict(media)).on_conflict_do_nothing())
     stored_media = session.get_one(Media, media.id)
