@@ -3,12 +3,17 @@ from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
+from sqlalchemy import delete
 
 from tests.databases import create_temporary_database
 from tests.factories import CenterFactory
 from tests.live_server import run_live_server
 from traymark.core.database import get_engine
+from tests.mail_server import MailServer
+from traymark.core.database import get_engine, open_session
+from traymark.core.mail import OutboxMail
 from traymark.core.migrations import run_migrations
+from traymark.core.settings import get_settings
 from traymark.main import create_api
 
 
@@ -52,3 +57,20 @@ def live_server(database_url):
     """The base URL of a real worker, with its sockets and scheduler."""
     with run_live_server() as base_url:
         yield base_url
+def mail_server(monkeypatch):
+    """A running SMTP server that the settings point to, and an empty outbox."""
+    server = MailServer()
+    server.start()
+    settings = {
+        "smtp_host": server.host,
+        "smtp_port": server.port,
+        "smtp_security": "none",
+        "smtp_username": "",
+        "mail_from": "traymark@example.com",
+    }
+    for name, value in settings.items():
+        monkeypatch.setattr(get_settings(), name, value)
+    with open_session() as session:
+        session.execute(delete(OutboxMail))
+    yield server
+    server.stop()

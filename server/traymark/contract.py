@@ -9,6 +9,12 @@ from traymark.catalog import schemas as catalog_schemas
 from traymark.core import schemas as core_schemas
 from traymark.core.errors import ErrorCode
 from traymark.loads import schemas as load_schemas
+from traymark.environment.presets import ROOM_PRESETS
+from traymark.environment.schemas import METRIC_RANGES
+from traymark.environment.silence import SILENCE_TIMEOUT
+from traymark.equipment.checklists import INSPECTION_CHECKLISTS
+from traymark.equipment.maintenance import MAINTENANCE_NOTICE_DAYS
+from traymark.equipment.schemas import MAX_MAINTENANCE_INTERVAL_DAYS
 from traymark.main import create_api
 from traymark.media import schemas as media_schemas
 from traymark.packs import event_schemas
@@ -27,6 +33,12 @@ def build_rules_module() -> str:
         "ROLE_PERMISSIONS": ROLE_PERMISSIONS,
         "EVENT_PERMISSIONS": EVENT_PERMISSIONS,
         "STATIONS": STATIONS,
+        "INSPECTION_CHECKLISTS": INSPECTION_CHECKLISTS,
+        "METRIC_RANGES": METRIC_RANGES,
+        "ROOM_PRESETS": {
+            zone: [threshold.model_dump(by_alias=True) for threshold in thresholds]
+            for zone, thresholds in ROOM_PRESETS.items()
+        },
         "ERROR_CODES": sorted({code for codes in ErrorCode.__subclasses__() for code in codes}),
         "LIMITS": {
             "maxNameLength": core_schemas.MAX_NAME_LENGTH,
@@ -44,6 +56,9 @@ def build_rules_module() -> str:
             "maxA0": load_schemas.MAX_A0,
             "maxCycleNo": load_schemas.MAX_CYCLE_NO,
             "maxLoadPacks": load_schemas.MAX_LOAD_PACKS,
+            "maxMaintenanceIntervalDays": MAX_MAINTENANCE_INTERVAL_DAYS,
+            "maintenanceNoticeDays": MAINTENANCE_NOTICE_DAYS,
+            "silenceTimeoutSeconds": SILENCE_TIMEOUT.seconds,
             "maxBatchSize": event_schemas.MAX_BATCH_SIZE,
             "maxPatientRefLength": event_schemas.MAX_PATIENT_REF_LENGTH,
             "maxSearchDays": MAX_SEARCH_DAYS,

@@ -5,6 +5,7 @@ from sqlalchemy import func, select
 from traymark.catalog.errors import CatalogErrorCode
 from traymark.catalog.models import Department, PackingMaterial, SetTemplate
 from traymark.core.errors import ConflictError
+from traymark.core.models import EditableRecord
 from traymark.core.writes import Write
 
 
@@ -19,11 +20,16 @@ def check_code_is_free(
         raise ConflictError(CatalogErrorCode.CODE_TAKEN, detail, field="code")
 
 
-def check_material_name_is_free(write: Write, name: str, own_id: UUID | None = None) -> None:
-    query = select(PackingMaterial.id).where(
-        PackingMaterial.center_id == write.center_id,
-        func.lower(PackingMaterial.name) == func.lower(name),
+def check_name_is_free(
+    write: Write, model: type[EditableRecord], name: str, own_id: UUID | None = None
+) -> None:
+    query = select(model.id).where(
+        model.center_id == write.center_id, func.lower(model.__table__.c.name) == func.lower(name)
     )
     if write.session.scalar(query) not in (None, own_id):
-        detail = f"PackingMaterial name {name!r} is in use"
+        detail = f"{model.__name__} name {name!r} is in use"
         raise ConflictError(CatalogErrorCode.NAME_TAKEN, detail, field="name")
+
+
+def check_material_name_is_free(write: Write, name: str, own_id: UUID | None = None) -> None:
+    check_name_is_free(write, PackingMaterial, name, own_id)

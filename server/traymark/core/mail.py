@@ -5,6 +5,7 @@ from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from traymark.core.models import CenterRecord
+from traymark.core.settings import get_settings
 from traymark.core.writes import Write
 
 
@@ -20,10 +21,16 @@ class OutboxMail(CenterRecord, kw_only=True):
 
     recipient: Mapped[str]
     subject: Mapped[str]
+    # Emptied once the mail is sent, because an invitation's body holds its code.
     body: Mapped[str]
+    queued_at: Mapped[datetime]
     next_attempt_at: Mapped[datetime]
     attempt_count: Mapped[int] = mapped_column(default=0)
     sent_at: Mapped[datetime | None] = mapped_column(default=None)
+
+
+def is_mail_configured() -> bool:
+    return get_settings().smtp_host is not None
 
 
 def queue_mail(write: Write, recipient: str, mail_text: MailText) -> None:
@@ -34,6 +41,7 @@ def queue_mail(write: Write, recipient: str, mail_text: MailText) -> None:
             recipient=recipient,
             subject=" ".join(mail_text.subject.split()),
             body=mail_text.body,
+            queued_at=write.now,
             next_attempt_at=write.now,
         )
     )

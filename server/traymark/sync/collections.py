@@ -6,6 +6,8 @@ from sqlalchemy import ColumnElement, true
 
 from traymark.accounts.models import Center, User
 from traymark.accounts.schemas import CenterRead, StaffMember
+from traymark.alarms.models import Alarm
+from traymark.alarms.schemas import AlarmRead
 from traymark.catalog.models import Department, PackingMaterial, SetTemplate, TemplateRevision
 from traymark.catalog.schemas import (
     DepartmentRead,
@@ -43,6 +45,7 @@ COLLECTIONS = {
     "programs": Collection(Program),
     "equipment": Collection(Equipment),
     "loads": Collection(Load, Load.result == LoadResult.RUNNING),
+    "alarms": Collection(Alarm, Alarm.ack_at.is_(None)),
     "issues": Collection(QualityIssue, QualityIssue.status != IssueStatus.CLOSED),
     "refused_events": Collection(RefusedEvent, RefusedEvent.resolution.is_(None)),
     "packs": Collection(Pack, Pack.is_in_working_set.expression),
@@ -59,6 +62,7 @@ class SyncChanges(Schema):
     programs: list[ProgramRead] = []
     equipment: list[EquipmentRead] = []
     loads: list[LoadRead] = []
+    alarms: list[AlarmRead] = []
     issues: list[IssueSummary] = []
     refused_events: list[RefusedEventRead] = []
     packs: list[PackRead] = []
