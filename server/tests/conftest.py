@@ -8,7 +8,6 @@ from sqlalchemy import delete
 from tests.databases import create_temporary_database
 from tests.factories import CenterFactory
 from tests.live_server import run_live_server
-from traymark.core.database import get_engine
 from tests.mail_server import MailServer
 from traymark.core.database import get_engine, open_session
 from traymark.core.mail import OutboxMail
@@ -57,6 +56,9 @@ def live_server(database_url):
     """The base URL of a real worker, with its sockets and scheduler."""
     with run_live_server() as base_url:
         yield base_url
+
+
+@pytest.fixture
 def mail_server(monkeypatch):
     """A running SMTP server that the settings point to, and an empty outbox."""
     server = MailServer()

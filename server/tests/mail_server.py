@@ -1,8 +1,9 @@
-import socket
 from dataclasses import dataclass
 from email import message_from_bytes, policy
 
 from aiosmtpd.controller import Controller
+
+from tests.processes import find_free_port
 
 START_TIMEOUT_SECONDS = 60
 
@@ -23,8 +24,7 @@ class MailServer:
         self.mails = []
         self.refused_recipients = set()
         self.controller = None
-        with socket.create_server((self.host, 0)) as listener:
-            self.port = listener.getsockname()[1]
+        self.port = find_free_port()
 
     def start(self):
         self.controller = Controller(

@@ -8,13 +8,13 @@ from traymark.accounts.permissions import ROLE_PERMISSIONS, STATIONS
 from traymark.catalog import schemas as catalog_schemas
 from traymark.core import schemas as core_schemas
 from traymark.core.errors import ErrorCode
-from traymark.loads import schemas as load_schemas
 from traymark.environment.presets import ROOM_PRESETS
 from traymark.environment.schemas import METRIC_RANGES
 from traymark.environment.silence import SILENCE_TIMEOUT
 from traymark.equipment.checklists import INSPECTION_CHECKLISTS
 from traymark.equipment.maintenance import MAINTENANCE_NOTICE_DAYS
 from traymark.equipment.schemas import MAX_MAINTENANCE_INTERVAL_DAYS
+from traymark.loads import schemas as load_schemas
 from traymark.main import create_api
 from traymark.media import schemas as media_schemas
 from traymark.packs import event_schemas

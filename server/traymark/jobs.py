@@ -12,9 +12,9 @@ from traymark.accounts.models import Center
 from traymark.core.clock import get_current_time
 from traymark.core.database import open_session
 from traymark.core.mail_delivery import deliver_queued_mail
+from traymark.core.scheduling import CenterJob, get_local_midnight, run_job_if_due
 from traymark.environment.silence import raise_silence_alarms
 from traymark.equipment.maintenance import announce_maintenance
-from traymark.core.scheduling import CenterJob, get_local_midnight, run_job_if_due
 from traymark.packs.expiry import archive_packs, expire_packs
 
 CENTER_JOBS = (
@@ -42,9 +42,10 @@ class WorkerJob:
     interval_seconds: int
 
 
-WORKER_JOBS = (WorkerJob(run_center_jobs, interval_seconds=30),
-WorkerJob(raise_silence_alarms, interval_seconds=60),
-WorkerJob(deliver_queued_mail, interval_seconds=10),
+WORKER_JOBS = (
+    WorkerJob(run_center_jobs, interval_seconds=30),
+    WorkerJob(raise_silence_alarms, interval_seconds=60),
+    WorkerJob(deliver_queued_mail, interval_seconds=10),
 )
 
 

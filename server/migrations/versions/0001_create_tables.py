@@ -111,6 +111,7 @@ def upgrade() -> None:
         sa.Column("maint_interval_days", sa.Integer(), nullable=False),
         sa.Column("last_maint_at", sa.Date(), nullable=False),
         sa.Column("cycle_count", sa.Integer(), nullable=False),
+        sa.Column("announced_due_date", sa.Date(), nullable=True),
         sa.Column("has_failed_inspection", sa.Boolean(), nullable=False),
         sa.Column("out_of_service_note", sa.Text(), nullable=True),
         sa.Column("biological_passes_needed", sa.Integer(), nullable=False),
@@ -139,6 +140,26 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "gateways",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("key_sha256", sa.Text(), nullable=False),
+        sa.Column("key_suffix", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["centers.id"],
+            name=op.f("fk_gateways_center_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gateways")),
+        sa.UniqueConstraint("key_sha256", name=op.f("uq_gateways_key_sha256")),
+    )
+    op.create_index(op.f("ix_gateways_center_id"), "gateways", ["center_id"], unique=False)
+    op.create_table(
         "job_runs",
         sa.Column("center_id", sa.Uuid(), nullable=False),
         sa.Column("job_name", sa.Text(), nullable=False),
@@ -159,6 +180,7 @@ def upgrade() -> None:
         sa.Column("recipient", sa.Text(), nullable=False),
         sa.Column("subject", sa.Text(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("queued_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
@@ -469,6 +491,84 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("device_id", "user_id", name=op.f("pk_device_sign_ins")),
     )
     op.create_table(
+        "inspections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("equipment_id", sa.Uuid(), nullable=False),
+        sa.Column("inspected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_pass", sa.Boolean(), nullable=False),
+        sa.Column("checklist", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["centers.id"],
+            name=op.f("fk_inspections_center_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["equipment_id"],
+            ["equipment.id"],
+            name=op.f("fk_inspections_equipment_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_inspections_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_inspections")),
+    )
+    op.create_index(
+        op.f("ix_inspections_equipment_id_inspected_at_id"),
+        "inspections",
+        ["equipment_id", "inspected_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "maintenance_tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("equipment_id", sa.Uuid(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("done_at", sa.Date(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["centers.id"],
+            name=op.f("fk_maintenance_tasks_center_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["equipment_id"],
+            ["equipment.id"],
+            name=op.f("fk_maintenance_tasks_equipment_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_maintenance_tasks_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_maintenance_tasks")),
+    )
+    op.create_index(
+        op.f("ix_maintenance_tasks_equipment_id_recorded_at_id"),
+        "maintenance_tasks",
+        ["equipment_id", "recorded_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("center_id", sa.Uuid(), nullable=False),
@@ -643,6 +743,40 @@ def upgrade() -> None:
         postgresql_using="gin",
     )
     op.create_table(
+        "rooms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "zone",
+            sa.Enum(
+                "decon", "packing", "sterile_store", name="roomzone", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("gateway_id", sa.Uuid(), nullable=True),
+        sa.Column("gateway_assigned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["centers.id"],
+            name=op.f("fk_rooms_center_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["gateway_id"],
+            ["gateways.id"],
+            name=op.f("fk_rooms_gateway_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rooms")),
+    )
+    op.create_index(op.f("ix_rooms_center_id"), "rooms", ["center_id"], unique=False)
+    op.create_table(
         "set_templates",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("center_id", sa.Uuid(), nullable=False),
@@ -678,6 +812,132 @@ def upgrade() -> None:
         "set_templates",
         ["center_id", "change_number", "id"],
         unique=False,
+    )
+    op.create_table(
+        "alarms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("threshold", "sensor_silent", name="alarmkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "level",
+            sa.Enum("warning", "alarm", name="alarmlevel", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("room_id", sa.Uuid(), nullable=False),
+        sa.Column("room_name", sa.Text(), nullable=False),
+        sa.Column("raised_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("observed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "metric",
+            sa.Enum("temp_c", "rh_pct", "dp_pa", name="metric", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("value", sa.Double(), nullable=True),
+        sa.Column("limits", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("warned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ack_by", sa.Uuid(), nullable=True),
+        sa.Column("ack_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ack_note", sa.Text(), nullable=True),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ack_by"],
+            ["users.id"],
+            name=op.f("fk_alarms_ack_by"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["centers.id"],
+            name=op.f("fk_alarms_center_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["room_id"],
+            ["rooms.id"],
+            name=op.f("fk_alarms_room_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alarms")),
+    )
+    op.create_index(
+        op.f("ix_alarms_center_id"),
+        "alarms",
+        ["center_id"],
+        unique=False,
+        postgresql_where=sa.text("ack_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_alarms_center_id_change_number_id"),
+        "alarms",
+        ["center_id", "change_number", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_alarms_center_id_raised_at_id"),
+        "alarms",
+        ["center_id", "raised_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_alarms_room_id_metric_raised_at"),
+        "alarms",
+        ["room_id", "metric", "raised_at"],
+        unique=False,
+    )
+    op.create_table(
+        "env_readings",
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("room_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "metric",
+            sa.Enum("temp_c", "rh_pct", "dp_pa", name="metric", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("manual", "gateway", name="readingsource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("value", sa.Double(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("gateway_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["centers.id"],
+            name=op.f("fk_env_readings_center_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["gateway_id"],
+            ["gateways.id"],
+            name=op.f("fk_env_readings_gateway_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["room_id"],
+            ["rooms.id"],
+            name=op.f("fk_env_readings_room_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_env_readings_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("room_id", "metric", "at", "source", name=op.f("pk_env_readings")),
     )
     op.create_table(
         "issue_status_changes",
@@ -929,6 +1189,37 @@ def upgrade() -> None:
         "template_revisions",
         ["center_id", "change_number", "id"],
         unique=False,
+    )
+    op.create_table(
+        "thresholds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("room_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "metric",
+            sa.Enum("temp_c", "rh_pct", "dp_pa", name="metric", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("alarm_low", sa.Double(), nullable=True),
+        sa.Column("warn_low", sa.Double(), nullable=True),
+        sa.Column("warn_high", sa.Double(), nullable=True),
+        sa.Column("alarm_high", sa.Double(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["centers.id"],
+            name=op.f("fk_thresholds_center_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["room_id"],
+            ["rooms.id"],
+            name=op.f("fk_thresholds_room_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_thresholds")),
+        sa.UniqueConstraint("room_id", "metric", name=op.f("uq_thresholds_room_id_metric")),
     )
     op.create_table(
         "machine_tests",

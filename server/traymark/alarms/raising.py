@@ -34,7 +34,9 @@ def load_recent_alarms(
 ) -> dict[tuple[UUID, Metric | None], Alarm]:
     """Return the latest alarm within `REPEAT_WINDOW` for each room and metric."""
     query = select(Alarm).where(
-        Alarm.room_id.in_(room_ids), Alarm.metric.in_(Metric), Alarm.raised_at >= now - REPEAT_WINDOW
+        Alarm.room_id.in_(room_ids),
+        Alarm.metric.in_(Metric),
+        Alarm.raised_at >= now - REPEAT_WINDOW,
     )
     alarms = session.scalars(query.order_by(Alarm.raised_at))
     return {(alarm.room_id, alarm.metric): alarm for alarm in alarms}

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from traymark.catalog.errors import CatalogErrorCode
-from traymark.catalog.models import Department, PackingMaterial, SetTemplate
+from traymark.catalog.models import Department, SetTemplate
 from traymark.core.errors import ConflictError
 from traymark.core.models import EditableRecord
 from traymark.core.writes import Write
@@ -29,7 +29,3 @@ def check_name_is_free(
     if write.session.scalar(query) not in (None, own_id):
         detail = f"{model.__name__} name {name!r} is in use"
         raise ConflictError(CatalogErrorCode.NAME_TAKEN, detail, field="name")
-
-
-def check_material_name_is_free(write: Write, name: str, own_id: UUID | None = None) -> None:
-    check_name_is_free(write, PackingMaterial, name, own_id)

@@ -42,7 +42,9 @@ def create_gateway(write: Write, values: GatewayInput) -> tuple[Gateway, str]:
 def update_gateway(write: Write, gateway_id: UUID, values: GatewayInput) -> Gateway:
     gateway = get_record(write.session, Gateway, write.center_id, gateway_id)
     if gateway.revoked_at is not None:
-        raise ConflictError(EnvironmentErrorCode.GATEWAY_REVOKED, f"Gateway {gateway.id} is revoked")
+        raise ConflictError(
+            EnvironmentErrorCode.GATEWAY_REVOKED, f"Gateway {gateway.id} is revoked"
+        )
     gateway.name = values.name
     assign_rooms(write, gateway, values.room_ids)
     return gateway

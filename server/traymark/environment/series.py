@@ -11,7 +11,7 @@ from statistics import median_low
 from uuid import UUID
 
 from sqlalchemy import func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import Session
 
 from traymark.alarms.models import Metric
@@ -48,9 +48,9 @@ def read_buckets(session: Session, room_id: UUID, metric: Metric, start: datetim
         select(
             bucket_start,
             func.min(EnvReading.value),
-            array_agg(aggregate_order_by(EnvReading.at, EnvReading.value, EnvReading.at))[1],
+            func.array_agg(aggregate_order_by(EnvReading.at, EnvReading.value, EnvReading.at))[1],
             func.max(EnvReading.value),
-            array_agg(
+            func.array_agg(
                 aggregate_order_by(EnvReading.at, EnvReading.value.desc(), EnvReading.at.desc())
             )[1],
         )
