@@ -7,6 +7,8 @@ from dataclasses import replace
 from datetime import date, datetime
 from uuid import UUID
 
+from sqlalchemy import func, select
+
 from traymark.accounts.audit import record_audit_entry
 from traymark.accounts.models import AuditAction
 from traymark.catalog.rates import RateHistory
@@ -169,6 +171,18 @@ def record_patient_use(
     )
     write.session.add(use)
     return use
+
+
+def void_patient_use(write: Write, use: PatientUse) -> None:
+    """A void use no longer keeps its pack from being dispatched."""
+    use.is_void = True
+    if use.pack_id is not None:
+        pack = write.session.get_one(Pack, use.pack_id, with_for_update=True)
+        pack.use_reported_at = write.session.scalar(
+            select(func.min(PatientUse.at)).where(
+                PatientUse.pack_id == pack.id, PatientUse.is_refused, ~PatientUse.is_void
+            )
+        )
 
 
 def apply_pack_recall(context: BatchContext, event: RecalledEvent) -> None:

@@ -2,13 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from traymark.catalog.rates import load_rate_history
 from traymark.core.errors import ConflictError
 from traymark.core.writes import Write
 from traymark.packs.batch_context import load_held_uses
-from traymark.packs.distribution import apply_held_use, record_revenue
+from traymark.packs.distribution import apply_held_use, record_revenue, void_patient_use
 from traymark.packs.event_schemas import DispatchedEvent
 from traymark.packs.events import EventValues, apply_event
 from traymark.packs.models import Pack, PatientUse, RefusedEvent, Resolution
@@ -78,13 +78,5 @@ def void_refused_use(write: Write, refusal: RefusedEvent) -> None:
         )
     )
     # A malformed report stored no use.
-    if use is None:
-        return
-    use.is_void = True
-    if use.pack_id is not None:
-        pack = write.session.get_one(Pack, use.pack_id, with_for_update=True)
-        pack.use_reported_at = write.session.scalar(
-            select(func.min(PatientUse.at)).where(
-                PatientUse.pack_id == pack.id, PatientUse.is_refused, ~PatientUse.is_void
-            )
-        )
+    if use is not None:
+        void_patient_use(write, use)

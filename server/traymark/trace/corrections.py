@@ -14,6 +14,7 @@ from traymark.catalog.rates import load_rate_history
 from traymark.core.errors import ConflictError, CoreErrorCode, InvalidInputError, NotFoundError
 from traymark.core.records import get_record
 from traymark.core.writes import Write
+from traymark.packs.distribution import void_patient_use
 from traymark.packs.errors import PackErrorCode
 from traymark.packs.events import EventValues, apply_event
 from traymark.packs.models import Dispatch, Pack, PatientUse, ProcessEvent
@@ -124,7 +125,7 @@ def correct_use(write: Write, user: User, values: PatientRefCorrection | UseVoid
     use = get_entry(write, PatientUse, values.corrected_client_id)
     correction = build_correction(write, user, values, use.barcode)
     if isinstance(values, UseVoiding):
-        use.is_void = True
+        void_patient_use(write, use)
         return correction
     check_changed(use.patient_ref, values.patient_ref, "patientRef")
     correction.previous_patient_ref = use.patient_ref

@@ -16,7 +16,7 @@ from traymark.packs.models import (
     RefusedEvent,
     Resolution,
 )
-from traymark.quality.models import IssueOrigin, QualityIssue
+from traymark.quality.models import QualityIssue
 from traymark.trace.json_queries import (
     CENTER_ID,
     AnySelect,
@@ -160,12 +160,8 @@ def select_corrections(barcode: Expression) -> AnySelect:
 
 
 def select_issues(pack_id: Expression) -> AnySelect:
-    """An issue of a load concerns all of its packs, unless it singles some out, as wet ones."""
-    concerns_whole_load = or_(
-        func.cardinality(QualityIssue.pack_ids) == 0,
-        QualityIssue.origin == IssueOrigin.LOAD_RECALL,
-        QualityIssue.origin == IssueOrigin.BIOLOGICAL_RECALL,
-    )
+    """An issue of a load concerns all of its packs, unless it names its packs."""
+    concerns_whole_load = func.cardinality(QualityIssue.pack_ids) == 0
     query = select_fields(TracedIssue, QualityIssue, media=select_attachments(QualityIssue.id))
     return query.where(
         QualityIssue.center_id == CENTER_ID,

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, field_validator
 
 from traymark.core.pagination import PageQuery
 from traymark.core.schemas import Day, Page, PageSize, Schema
@@ -18,6 +18,11 @@ class PatientQuery(PageQuery):
     from_date: Day | None = Field(None, alias="from")
     to_date: Day | None = Field(None, alias="to")
     limit: PageSize = DEFAULT_USE_COUNT
+
+    @field_validator("ref", "from_date", "to_date", mode="before")
+    @classmethod
+    def discard_empty_value(cls, value: object) -> object:
+        return value or None
 
 
 class NeighborCycle(Schema):

@@ -5,6 +5,7 @@ from collections.abc import Collection
 from traymark.accounts.permissions import Permission
 from traymark.packs.patient_references import mask_patient_ref
 from traymark.packs.transitions import EventType
+from traymark.trace.models import CorrectionKind
 from traymark.trace.pack_schemas import PackRecords
 
 # The notes of these events are written with a patient in mind, and may name one.
@@ -48,3 +49,9 @@ def remove_rates(records: PackRecords) -> None:
         dispatch.rate_cents = None
     for correction in records.corrections:
         correction.previous_rate_cents = correction.rate_cents = None
+        # The note of a rate correction may quote the amount.
+        if correction.kind is CorrectionKind.RATE:
+            correction.note = None
+            for event in records.events:
+                if event.client_id == correction.id:
+                    event.note = None

@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from datetime import datetime
 from uuid import UUID
 
+from traymark.loads.limits import is_pressure_flagged
 from traymark.loads.models import LoadResult
 from traymark.packs.models import Resolution
 from traymark.packs.transitions import TRANSITIONS, EventType, PackStatus
@@ -61,22 +62,14 @@ def check_load(load: TracedLoad, *, is_latest: bool) -> Iterator[FindingCode]:
         yield FindingCode.LOAD_RECALLED
     elif load.result is LoadResult.FAIL:
         yield FindingCode.LOAD_FAILED
-    elif load.result is LoadResult.RUNNING and load.ended_at:
+    elif load.result is LoadResult.RUNNING and load.released_by:
         yield FindingCode.BIOLOGICAL_PENDING
     if load.early_release_reason:
         yield FindingCode.EARLY_RELEASE
     if load.late_entry_reason:
         yield FindingCode.LATE_ENTRY
-    if is_pressure_out_of_range(load):
+    if load.reached_params and is_pressure_flagged(load.limits, load.reached_params):
         yield FindingCode.PRESSURE_OUT_OF_RANGE
-
-
-def is_pressure_out_of_range(load: TracedLoad) -> bool:
-    pressure = load.reached_params.pressure_k_pa if load.reached_params else None
-    if pressure is None:
-        return False
-    low, high = load.limits.min_pressure_k_pa, load.limits.max_pressure_k_pa
-    return (low is not None and pressure < low) or (high is not None and pressure > high)
 
 
 def check_pack(records: PackRecords, pack: TracedPack, now: datetime) -> dict[FindingCode, bool]:
