@@ -17,7 +17,7 @@ DEFAULT_SERVER_URL = "http://127.0.0.1:8000"
 SECONDS_PER_DAY = 24 * 60 * 60
 DAMP_RH_PCT = 78
 # Levels inside the warning band of each zone's preset.
-BASELINES = {
+BASELINES: dict[str, dict[str, float]] = {
     "decon": {"temp_c": 18.5, "rh_pct": 48, "dp_pa": -8},
     "packing": {"temp_c": 21.5, "rh_pct": 45, "dp_pa": 8},
     "sterile_store": {"temp_c": 21, "rh_pct": 50, "dp_pa": 10},
@@ -41,15 +41,19 @@ def sign_in_technician(client: httpx.Client) -> None:
     client.headers["Authorization"] = f"Bearer {response.raise_for_status().json()['token']}"
 
 
+def simulate_value(zone: str, metric: str, at: datetime) -> float:
+    daily_phase = math.sin(2 * math.pi * at.timestamp() / SECONDS_PER_DAY)
+    offset = DAILY_AMPLITUDES[metric] * (daily_phase + random.uniform(-0.2, 0.2))
+    return round(BASELINES[zone][metric] + offset, 1)
+
+
 def build_readings(rooms: list[dict[str, Any]], damp_room_name: str | None) -> list[dict[str, Any]]:
     now = datetime.now(UTC)
-    daily_phase = math.sin(2 * math.pi * now.timestamp() / SECONDS_PER_DAY)
     readings = []
     for room in rooms:
-        for metric, baseline in BASELINES[room["zone"]].items():
+        for metric in BASELINES[room["zone"]]:
             is_damp = metric == "rh_pct" and room["name"] == damp_room_name
-            offset = DAILY_AMPLITUDES[metric] * (daily_phase + random.uniform(-0.2, 0.2))
-            value = DAMP_RH_PCT if is_damp else round(baseline + offset, 1)
+            value = DAMP_RH_PCT if is_damp else simulate_value(room["zone"], metric, now)
             readings.append(
                 {"roomId": room["id"], "metric": metric, "value": value, "at": now.isoformat()}
             )

@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 from sqlalchemy import select
+from sqlalchemy.orm import Session
 
 from traymark.accounts.errors import AccountErrorCode
 from traymark.accounts.models import Center, CenterType, Language, User
@@ -27,7 +28,12 @@ class NewCenter(Schema):
 
 
 def create_center(values: NewCenter) -> tuple[Center, User]:
-    """Create a center with its first administrator and the default programs."""
+    with open_session() as session:
+        return add_center(session, values)
+
+
+def add_center(session: Session, values: NewCenter) -> tuple[Center, User]:
+    """Add a center with its first administrator and the default programs."""
     center_id = uuid4()
     center = Center(
         id=center_id,
@@ -41,11 +47,10 @@ def create_center(values: NewCenter) -> tuple[Center, User]:
         role=Role.ADMIN,
         password_hash=hash_password(values.admin_password),
     )
-    with open_session() as session:
-        if session.scalar(select(User.id).where(User.email == admin.email)):
-            raise ConflictError(AccountErrorCode.EMAIL_TAKEN, f"Email {admin.email} is in use")
-        session.add(ChangeCounter(center_id=center_id))
-        write = begin_write(session, center_id)
-        session.add_all([center, admin])
-        add_default_programs(write, values.language)
+    if session.scalar(select(User.id).where(User.email == admin.email)):
+        raise ConflictError(AccountErrorCode.EMAIL_TAKEN, f"Email {admin.email} is in use")
+    session.add(ChangeCounter(center_id=center_id))
+    write = begin_write(session, center_id)
+    session.add_all([center, admin])
+    add_default_programs(write, values.language)
     return center, admin

@@ -67,7 +67,7 @@ def serve_api(
 
 
 @app.command("create-center")
-def add_center(
+def set_up_center(
     name: Annotated[str, typer.Option()],
     admin_email: Annotated[str, typer.Option()],
     admin_password: Annotated[
