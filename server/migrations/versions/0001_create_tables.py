@@ -470,6 +470,76 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "cost_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "labor",
+                "consumable",
+                "utilities",
+                "depreciation",
+                "repair",
+                "other",
+                name="costcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reverses_id", sa.Uuid(), nullable=True),
+        sa.Column("copied_from_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["centers.id"],
+            name=op.f("fk_cost_entries_center_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["copied_from_id"],
+            ["cost_entries.id"],
+            name=op.f("fk_cost_entries_copied_from_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"],
+            ["users.id"],
+            name=op.f("fk_cost_entries_created_by"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["reverses_id"],
+            ["cost_entries.id"],
+            name=op.f("fk_cost_entries_reverses_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cost_entries")),
+        sa.UniqueConstraint(
+            "center_id", "client_id", name=op.f("uq_cost_entries_center_id_client_id")
+        ),
+        sa.UniqueConstraint("reverses_id", name=op.f("uq_cost_entries_reverses_id")),
+    )
+    op.create_index(
+        op.f("ix_cost_entries_center_id_month_created_at_id"),
+        "cost_entries",
+        ["center_id", "month", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_cost_entries_copied_from_id"), "cost_entries", ["copied_from_id"], unique=False
+    )
+    op.create_table(
         "device_sign_ins",
         sa.Column("center_id", sa.Uuid(), nullable=False),
         sa.Column("device_id", sa.Uuid(), nullable=False),
@@ -489,6 +559,31 @@ def upgrade() -> None:
             deferrable=True,
         ),
         sa.PrimaryKeyConstraint("device_id", "user_id", name=op.f("pk_device_sign_ins")),
+    )
+    op.create_table(
+        "dispatch_totals",
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Text(), nullable=False),
+        sa.Column("dept_id", sa.Uuid(), nullable=False),
+        sa.Column("pack_count", sa.Integer(), nullable=False),
+        sa.Column("zero_rate_count", sa.Integer(), nullable=False),
+        sa.Column("instrument_count", sa.BigInteger(), nullable=False),
+        sa.Column("revenue_cents", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["centers.id"],
+            name=op.f("fk_dispatch_totals_center_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["dept_id"],
+            ["departments.id"],
+            name=op.f("fk_dispatch_totals_dept_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("center_id", "month", "dept_id", name=op.f("pk_dispatch_totals")),
     )
     op.create_table(
         "inspections",
@@ -1499,6 +1594,9 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_dispatches_center_id_at"), "dispatches", ["center_id", "at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_dispatches_dept_id_at_id"), "dispatches", ["dept_id", "at", "id"], unique=False
     )
     op.create_index(op.f("ix_dispatches_pack_id"), "dispatches", ["pack_id"], unique=False)
     op.create_table(

@@ -7,7 +7,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import select
 
 from traymark.accounts.errors import AccountErrorCode
-from traymark.accounts.models import Center, User
+from traymark.accounts.models import Center, Language, User
 from traymark.accounts.permissions import Permission
 from traymark.accounts.tokens import decode_token
 from traymark.core.database import open_session
@@ -23,6 +23,10 @@ class Actor:
     user: User
     center: Center
     device_id: UUID
+
+    @property
+    def language(self) -> Language:
+        return self.user.language or self.center.language
 
     def has_permission(self, permission: Permission) -> bool:
         return permission in self.user.permissions

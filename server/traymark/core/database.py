@@ -40,3 +40,11 @@ def open_session() -> Iterator[Session]:
     """Open a transaction for reads, and for writes to tables that devices do not sync."""
     with Session(get_engine(), expire_on_commit=False) as session, session.begin():
         yield session
+
+
+@contextmanager
+def open_snapshot() -> Iterator[Session]:
+    """Open a transaction whose statements all see the same data, so that their sums agree."""
+    with open_session() as session:
+        session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+        yield session

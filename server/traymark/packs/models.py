@@ -162,7 +162,11 @@ class Dispatch(CenterRecord, kw_only=True):
     """A dispatch that counts as revenue, with corrections applied. Its event stays as it was."""
 
     __tablename__ = "dispatches"
-    __table_args__ = (UniqueConstraint("center_id", "client_id"), Index(None, "center_id", "at"))
+    __table_args__ = (
+        UniqueConstraint("center_id", "client_id"),
+        Index(None, "center_id", "at"),
+        Index(None, "dept_id", "at", "id"),
+    )
 
     # Identifies the event, or the refused event that was resolved as having happened.
     client_id: Mapped[UUID]
