@@ -118,3 +118,9 @@ def recall_load(center, load, **values):
 
 def list_pack_statuses(center, packs):
     return [center.reload_record(pack).status for pack in packs]
+
+
+def get_error(response):
+    """Return the status, code and field of an error response."""
+    body = response.json()
+    return response.status_code, body.get("code"), body.get("field")

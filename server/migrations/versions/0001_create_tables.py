@@ -1377,6 +1377,12 @@ def upgrade() -> None:
         ["equipment_id", "kind", "tested_at"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_machine_tests_equipment_id_tested_at_id"),
+        "machine_tests",
+        ["equipment_id", "tested_at", "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_machine_tests_load_id"), "machine_tests", ["load_id"], unique=False)
     op.create_table(
         "packs",

@@ -4,10 +4,11 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select, tuple_
+from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.orm import Session
 
 from traymark.core.clock import get_day_start, get_local_date
+from traymark.core.pagination import PageQuery, build_page, select_page
 from traymark.core.records import get_record
 from traymark.core.schemas import Page
 from traymark.equipment.models import Equipment
@@ -16,7 +17,6 @@ from traymark.loads.schemas import MachineTestRead
 from traymark.packs.models import Pack
 
 REQUIRED_BIOLOGICAL_PASSES = 3
-TEST_ORDER = (MachineTest.tested_at, MachineTest.recorded_at, MachineTest.id)
 
 
 def load_member_packs(session: Session, load_ids: Collection[UUID]) -> Sequence[Pack]:
@@ -28,7 +28,7 @@ def load_member_packs(session: Session, load_ids: Collection[UUID]) -> Sequence[
 def select_tests(equipment_id: UUID, *conditions: ColumnElement[bool]) -> Select[MachineTest]:
     """Select a machine's tests, latest first."""
     query = select(MachineTest).where(MachineTest.equipment_id == equipment_id, *conditions)
-    return query.order_by(*(column.desc() for column in TEST_ORDER))
+    return query.order_by(MachineTest.tested_at.desc(), MachineTest.recorded_at.desc())
 
 
 def find_vacuum_test_of_day(
@@ -98,15 +98,10 @@ def is_in_biological_recall(session: Session, equipment_id: UUID, started_at: da
 
 
 def list_machine_tests(
-    session: Session, center_id: UUID, equipment_id: UUID, *, cursor: UUID | None, limit: int
+    session: Session, center_id: UUID, equipment_id: UUID, page: PageQuery
 ) -> Page[MachineTestRead]:
-    """`cursor` is the id of the last test on the previous page."""
-    query = select_tests(get_record(session, Equipment, center_id, equipment_id).id)
-    if cursor is not None:
-        last = get_record(session, MachineTest, center_id, cursor)
-        query = query.where(tuple_(*TEST_ORDER) < (last.tested_at, last.recorded_at, last.id))
-    tests = session.scalars(query.limit(limit + 1)).all()
-    return Page(
-        items=[MachineTestRead.model_validate(test) for test in tests[:limit]],
-        next_cursor=str(tests[limit - 1].id) if len(tests) > limit else None,
-    )
+    machine = get_record(session, Equipment, center_id, equipment_id)
+    query = select(MachineTest).where(MachineTest.equipment_id == machine.id)
+    tests = session.scalars(select_page(query, page, MachineTest.tested_at, MachineTest.id))
+    items = [MachineTestRead.model_validate(test) for test in tests]
+    return build_page(items, page, lambda test: (test.tested_at, test.id))

@@ -126,7 +126,10 @@ class MachineTest(CenterRecord, kw_only=True):
     """A vacuum or biological test of a sterilizer. Its id is the clientId of its request."""
 
     __tablename__ = "machine_tests"
-    __table_args__ = (Index(None, "equipment_id", "kind", "tested_at"),)
+    __table_args__ = (
+        Index(None, "equipment_id", "kind", "tested_at"),
+        Index(None, "equipment_id", "tested_at", "id"),
+    )
 
     equipment_id: Mapped[UUID] = mapped_column(reference_table("equipment"))
     load_id: Mapped[UUID | None] = mapped_column(reference_table("loads"), index=True)

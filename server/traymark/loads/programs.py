@@ -2,17 +2,16 @@ from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import func, select
 
-from traymark.accounts.audit import record_audit_entry
-from traymark.accounts.models import AuditAction, User
-from traymark.catalog.errors import CatalogErrorCode
-from traymark.core.errors import ConflictError, CoreErrorCode, InvalidInputError
+from traymark.accounts.audit import audit_creation, audit_update
+from traymark.accounts.models import User
+from traymark.catalog.uniqueness import check_name_is_free
+from traymark.core.errors import CoreErrorCode, InvalidInputError
 from traymark.core.records import get_record, increment_version
 from traymark.core.writes import Write
 from traymark.loads.errors import LoadErrorCode
 from traymark.loads.models import KINDS_BY_METHOD, LoadKind, Program, ProgramMethod
-from traymark.loads.schemas import ProgramFields, ProgramInput, ProgramUpdate
+from traymark.loads.schemas import ProgramFields, ProgramInput, ProgramRead, ProgramUpdate
 from traymark.loads.validation import require_fields
 
 STEAM_LIMITS = ("min_temp_c", "max_temp_c", "min_hold_min")
@@ -27,7 +26,7 @@ LIMIT_RANGES = (("min_temp_c", "max_temp_c"), PRESSURE_LIMITS)
 
 
 def create_program(write: Write, user: User, values: ProgramInput) -> Program:
-    check_name_is_free(write, values.name)
+    check_name_is_free(write, Program, values.name)
     program = Program(
         center_id=write.center_id,
         name=values.name,
@@ -38,31 +37,24 @@ def create_program(write: Write, user: User, values: ProgramInput) -> Program:
         duration_min=values.duration_min,
     )
     write.session.add(program)
-    record_program_change(write, user, program, AuditAction.RECORD_CREATED)
+    audit_creation(write.session, user, program, program.name)
     return program
 
 
 def update_program(write: Write, user: User, program_id: UUID, values: ProgramUpdate) -> Program:
     """Loads keep their own copy of the limits, so an edit changes no result."""
     program = get_record(write.session, Program, write.center_id, program_id)
+    before = ProgramRead.model_validate(program)
     increment_version(program, values.version)
-    check_name_is_free(write, values.name, program.id)
+    check_name_is_free(write, Program, values.name, program.id)
     program.name = values.name
     program.limits = build_limits(program.method, values)
     program.requires_biological = values.requires_biological
     program.duration_min = values.duration_min
     program.active = values.active
-    record_program_change(write, user, program, AuditAction.RECORD_UPDATED)
+    after = ProgramRead.model_validate(program)
+    audit_update(write.session, user, program, program.name, before=before, after=after)
     return program
-
-
-def check_name_is_free(write: Write, name: str, own_id: UUID | None = None) -> None:
-    query = select(Program.id).where(
-        Program.center_id == write.center_id, func.lower(Program.name) == func.lower(name)
-    )
-    if write.session.scalar(query) not in (None, own_id):
-        detail = f"Program name {name!r} is in use"
-        raise ConflictError(CatalogErrorCode.NAME_TAKEN, detail, field="name")
 
 
 def build_limits(method: ProgramMethod, values: ProgramFields) -> dict[str, Any]:
@@ -81,7 +73,3 @@ def build_limits(method: ProgramMethod, values: ProgramFields) -> dict[str, Any]
             detail = f"{field} {limits[maximum]} is below its minimum {limits[minimum]}"
             raise InvalidInputError(LoadErrorCode.RANGE_REVERSED, detail, field=field)
     return limits
-
-
-def record_program_change(write: Write, user: User, program: Program, action: AuditAction) -> None:
-    record_audit_entry(write.session, user, action, subject=program, subject_name=program.name)

@@ -7,8 +7,9 @@ from traymark.accounts.authentication import Actor, AdminActor, QualityActor, Re
 from traymark.accounts.permissions import Permission
 from traymark.core.clock import get_current_time
 from traymark.core.database import open_session
+from traymark.core.pagination import PageQuery
 from traymark.core.records import get_record
-from traymark.core.schemas import DEFAULT_PAGE_SIZE, Instant, Page, PageSize
+from traymark.core.schemas import Instant, Page
 from traymark.core.writes import Write, open_write
 from traymark.loads.history import list_machine_tests, load_member_packs
 from traymark.loads.machine_tests import get_machine_load, get_sterilizer, record_machine_test
@@ -101,14 +102,10 @@ def post_machine_test(values: MachineTestInput, actor: TestRecorderActor) -> Mac
 
 @router.get("/equipment/{equipment_id}/tests")
 def get_machine_tests(
-    equipment_id: UUID,
-    actor: TestReaderActor,
-    cursor: UUID | None = None,
-    limit: PageSize = DEFAULT_PAGE_SIZE,
+    equipment_id: UUID, page: Annotated[PageQuery, Query()], actor: TestReaderActor
 ) -> Page[MachineTestRead]:
     with open_session() as session:
-        center_id = actor.center.id
-        return list_machine_tests(session, center_id, equipment_id, cursor=cursor, limit=limit)
+        return list_machine_tests(session, actor.center.id, equipment_id, page)
 
 
 @router.get("/equipment/{equipment_id}/recall-scope")
