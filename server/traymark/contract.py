@@ -14,6 +14,7 @@ from traymark.environment.silence import SILENCE_TIMEOUT
 from traymark.equipment.checklists import INSPECTION_CHECKLISTS
 from traymark.equipment.maintenance import MAINTENANCE_NOTICE_DAYS
 from traymark.equipment.schemas import MAX_MAINTENANCE_INTERVAL_DAYS
+from traymark.imports import schemas as import_schemas
 from traymark.loads import schemas as load_schemas
 from traymark.main import create_api
 from traymark.media import schemas as media_schemas
@@ -62,6 +63,8 @@ def build_rules_module() -> str:
             "maxBatchSize": event_schemas.MAX_BATCH_SIZE,
             "maxPatientRefLength": event_schemas.MAX_PATIENT_REF_LENGTH,
             "maxSearchDays": MAX_SEARCH_DAYS,
+            "maxImportBytes": import_schemas.MAX_IMPORT_BYTES,
+            "maxImportRows": import_schemas.MAX_IMPORT_ROWS,
             "maxMediaBytes": media_schemas.MAX_MEDIA_BYTES,
             "maxVideoSeconds": media_schemas.MAX_VIDEO_SECONDS,
             "maxAudioSeconds": media_schemas.MAX_AUDIO_SECONDS,
