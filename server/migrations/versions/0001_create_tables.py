@@ -1181,9 +1181,22 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        op.f("ix_loads_center_id"),
+        "loads",
+        ["center_id"],
+        unique=False,
+        postgresql_where=sa.text("recalled_at IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_loads_center_id_change_number_id"),
         "loads",
         ["center_id", "change_number", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_loads_center_id_result_started_at"),
+        "loads",
+        ["center_id", "result", "started_at"],
         unique=False,
     )
     op.create_index(
