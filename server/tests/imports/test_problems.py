@@ -159,6 +159,13 @@ def test_other_kind_of_file_is_refused(center, content):
     assert preview_file(center, content)["code"] == "not_a_workbook"
 
 
+def test_xls_with_a_damaged_record_is_refused(center):
+    calculation_mode_record, merged_cells_record = b"\x0d\x00\x02\x00", b"\xe5\x00\x02\x00"
+    content = build_xls(CLEAN_ROWS).replace(calculation_mode_record, merged_cells_record)
+
+    assert preview_file(center, content)["code"] == "not_a_workbook"
+
+
 def test_workbook_without_the_required_headings_is_refused(center):
     content = build_xlsx([["Department name"], ["Ward 1"]])
 

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from io import BytesIO
-from zipfile import BadZipFile, ZipFile, is_zipfile
+from zipfile import BadZipFile, ZipFile
 
 from python_calamine import (
     CalamineError,
@@ -19,6 +19,7 @@ from traymark.imports.schemas import MAX_IMPORT_BYTES, MAX_IMPORT_ROWS
 
 # 50,000 full rows of every column unpack to less than half of this.
 MAX_UNPACKED_BYTES = 64 * 1024 * 1024
+ZIP_SIGNATURE = b"PK"
 MAX_CELLS = 5_000_000
 # How the reader's message starts when a sheet spans more cells than it will allocate.
 CELL_LIMIT_MESSAGE = "Cell limit exceeded"
@@ -47,7 +48,9 @@ def read_sheets(content: bytes) -> list[SheetCells]:
     except PasswordError as error:
         detail = "file is protected by a password"
         raise InvalidInputError(ImportErrorCode.WORKBOOK_ENCRYPTED, detail, field="file") from error
-    except (CalamineError, BadZipFile) as error:
+    except BaseException as error:
+        if not is_format_error(error):
+            raise
         if str(error).startswith(CELL_LIMIT_MESSAGE):
             raise build_size_error(f"file spans more than {MAX_CELLS} cells") from error
         detail = "file is not a readable .xlsx or .xls workbook"
@@ -62,8 +65,15 @@ def read_sheets(content: bytes) -> list[SheetCells]:
     ]
 
 
+def is_format_error(error: BaseException) -> bool:
+    # A damaged .xls file can make the reader's Rust code panic. That class cannot be imported.
+    is_panic = type(error).__name__ == "PanicException"
+    zip_errors = (BadZipFile, NotImplementedError, UnicodeDecodeError)
+    return is_panic or isinstance(error, (CalamineError, *zip_errors))
+
+
 def check_unpacked_size(content: bytes) -> None:
-    if not is_zipfile(BytesIO(content)):
+    if not content.startswith(ZIP_SIGNATURE):
         return
     with ZipFile(BytesIO(content)) as archive:
         if sum(member.file_size for member in archive.infolist()) > MAX_UNPACKED_BYTES:
