@@ -34,3 +34,12 @@ def put_user(client, user, **values):
 def read_mailed_code(center):
     [mail] = center.list_records(OutboxMail)
     return re.search(r"^\w{4}-\w{4}$", mail.body, re.MULTILINE).group()
+
+
+def post_reset_request(client, email):
+    return client.post("/auth/reset-password", json={"email": email})
+
+
+def put_password(client, current_password=PASSWORD):
+    body = {"currentPassword": current_password, "newPassword": NEW_PASSWORD}
+    return client.put("/me/password", json=body)
