@@ -10,6 +10,7 @@ from starlette.types import ASGIApp, Lifespan
 from traymark.accounts.router import router as accounts_router
 from traymark.alarms.router import router as alarms_router
 from traymark.catalog.router import router as catalog_router
+from traymark.center_settings import router as center_settings_router
 from traymark.core.error_handlers import ErrorBody, add_error_handlers
 from traymark.core.settings import get_settings
 from traymark.costs.router import router as costs_router
@@ -36,6 +37,7 @@ from traymark.trace.router import router as trace_router
 
 ROUTERS = (
     accounts_router,
+    center_settings_router,
     catalog_router,
     imports_router,
     sync_router,

@@ -51,7 +51,9 @@ def test_update_records_old_and_new_values(center):
 
     [entry] = list_entries(center)
 
-    assert entry["details"] == {"changes": [{"field": "role", "before": "nurse", "after": "quality"}]}
+    assert entry["details"] == {
+        "changes": [{"field": "role", "before": "nurse", "after": "quality"}]
+    }
 
 
 def test_update_that_changes_nothing_is_not_recorded(center):
