@@ -6,18 +6,17 @@ from hypothesis import HealthCheck, Phase, seed, settings
 from pydantic.alias_generators import to_camel
 from schemathesis.checks import not_a_server_error
 
-from tests.routes.openapi_routes import OPENAPI_DOCUMENT
 from tests.routes.populated_center import PopulatedCenter
+from traymark.main import create_api
 
 EXAMPLES_PER_ROUTE = 25
 
 config = schemathesis.Config.from_dict({"phases": {"coverage": {"enabled": False}}})
-schema = schemathesis.openapi.from_dict(OPENAPI_DOCUMENT, config=config)
+schema = schemathesis.openapi.from_asgi("/openapi.json", create_api(), config=config)
 
 
 @pytest.fixture(scope="module")
 def populated_center(api):
-    schema.app = api
     return PopulatedCenter(api)
 
 
@@ -43,10 +42,13 @@ def substitute_record_ids(value, record_ids):
     suppress_health_check=list(HealthCheck),
 )
 def test_route_returns_no_server_error(case, populated_center):
-    record_ids = populated_center.record_ids
+    record_ids = populated_center.record_ids | {"version": 1}
     case.path_parameters = substitute_record_ids(case.path_parameters, record_ids)
     case.query = substitute_record_ids(case.query, record_ids)
     case.body = substitute_record_ids(case.body, record_ids)
     headers = {"Authorization": populated_center.admin.headers["Authorization"]}
 
     case.call_and_validate(headers=headers, checks=[not_a_server_error])
+
+    if case.method == "PUT":
+        populated_center.reset_editable_records()
