@@ -33,9 +33,17 @@ class Route:
     def list_parameters(self, location):
         return [entry for entry in self.operation.get("parameters", []) if entry["in"] == location]
 
+    def has_path_id(self):
+        """A path parameter that refers to a schema is an enum, which names no record."""
+        return any("$ref" not in parameter["schema"] for parameter in self.list_parameters("path"))
+
     def build_url(self, record_ids):
-        names = [parameter["name"] for parameter in self.list_parameters("path")]
-        return self.path.format(**{name: record_ids[to_camel(name)] for name in names})
+        values = {
+            entry["name"]: record_ids.get(to_camel(entry["name"]))
+            or build_value(entry["schema"], {})
+            for entry in self.list_parameters("path")
+        }
+        return self.path.format(**values)
 
     def send_request(self, client, record_ids):
         """Send the required fields, and every field that has a value in `record_ids`."""
