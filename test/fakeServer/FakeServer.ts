@@ -137,6 +137,7 @@ export class FakeServer {
     const body: EventBatchResult = {
       results,
       changeNumber: this.tables.changeNumber,
+      epoch: this.tables.epoch,
       code: conflict?.code ?? null,
       detail: conflict?.detail ?? null,
     };

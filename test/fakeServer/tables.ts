@@ -12,7 +12,7 @@ interface Row {
   isInWorkingSet: boolean;
 }
 
-/** The synced tables. Every write takes the next change number, so the cursor is one number. */
+/** The synced tables. Every write takes the next change number. */
 export class Tables {
   epoch: string = randomUUID();
   changeNumber = 0;
@@ -52,12 +52,15 @@ export class Tables {
   }
 
   readPage(cursor: string, pageSize: number): SyncPage {
-    const [epoch, cursorNumber] = cursor.split('.');
+    const [epoch, ...cursorNumbers] = cursor.split('.');
     const isReset = epoch !== this.epoch;
-    const since = isReset ? 0 : Number(cursorNumber);
+    const [since = 0, lastRoundEnd = 0] = isReset ? [] : cursorNumbers.map(Number);
     const changedRows = [...this.rows.values()].filter((row) => row.changeNumber > since);
     const pageRows = changedRows.slice(0, pageSize);
-    const changeNumber = pageRows.at(-1)?.changeNumber ?? since;
+    const pageEnd = pageRows.at(-1)?.changeNumber ?? since;
+    const hasMore = changedRows.length > pageSize;
+    // As on the real server, the reported number advances only at the end of a round.
+    const changeNumber = hasMore ? lastRoundEnd : pageEnd;
     const changes: Record<string, unknown[]> = {};
     const removed: Record<string, string[]> = {};
     for (const { collectionName, record, isInWorkingSet } of pageRows) {
@@ -65,8 +68,8 @@ export class Tables {
       else (removed[collectionName] ??= []).push(record.id);
     }
     return {
-      cursor: `${this.epoch}.${changeNumber}`,
-      hasMore: changedRows.length > pageSize,
+      cursor: `${this.epoch}.${pageEnd}.${changeNumber}`,
+      hasMore,
       isReset,
       epoch: this.epoch,
       changeNumber,

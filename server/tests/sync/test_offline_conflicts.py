@@ -44,3 +44,9 @@ def test_refused_new_pack_is_named_after_its_template(center):
     send_event(center, "collected", center.create_barcode(), deptId=center.id)
 
     assert [refusal.pack_name for refusal in center.list_records(RefusedEvent)] == ["Suture set"]
+
+
+def test_batch_result_names_the_epoch_of_its_change_number(center):
+    epoch = center.admin.get("/sync").json()["epoch"]
+
+    assert post_events(center.admin).json()["epoch"] == epoch

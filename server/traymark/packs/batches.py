@@ -12,6 +12,7 @@ from traymark.accounts.authentication import Actor, check_permission
 from traymark.accounts.permissions import Permission
 from traymark.core.error_handlers import describe_validation_errors
 from traymark.core.errors import ApiError, CoreErrorCode, ForbiddenError
+from traymark.core.models import ChangeCounter
 from traymark.core.writes import Write
 from traymark.packs.batch_context import BatchContext, load_batch_context
 from traymark.packs.distribution import apply_dispatch, apply_pack_recall, apply_use
@@ -85,6 +86,7 @@ def apply_batch(
     return EventBatchResult(
         results=results,
         change_number=write.change_number,
+        epoch=write.session.get_one(ChangeCounter, write.center_id).epoch,
         code=conflict.code if conflict else None,
         detail=conflict.detail if conflict else None,
     )

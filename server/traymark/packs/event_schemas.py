@@ -158,5 +158,6 @@ class EventBatchResult(Schema):
 
     results: list[EventResult]
     change_number: int
+    epoch: UUID = Field(description="The epoch of /sync that changeNumber belongs to")
     code: str | None
     detail: str | None

@@ -15,6 +15,7 @@ class ReviewPayload(Schema):
     """The parts of the refused event that a reviewer reads. It has no patient reference."""
 
     note: str | None = None
+    previous_barcode: str | None = None
     counterpart_name: str | None = None
     procedure_date: date | None = None
     theatre: str | None = None
