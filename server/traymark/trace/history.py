@@ -16,7 +16,7 @@ from traymark.loads.models import Load, LoadKind, LoadPack, LoadResult
 from traymark.packs.models import Pack
 from traymark.packs.transitions import PackStatus
 from traymark.trace.load_queries import select_loads, select_pack_summaries
-from traymark.trace.load_schemas import PackSummary, TracedLoad
+from traymark.trace.load_schemas import DatedPackSummary, TracedLoad
 
 
 class LoadStatusFilter(StrEnum):
@@ -68,7 +68,7 @@ def list_loads(session: Session, center: Center, query: LoadHistoryQuery) -> Pag
     return build_page(loads, query, lambda load: (load.started_at, load.id))
 
 
-def list_packs(session: Session, center: Center, query: PackHistoryQuery) -> Page[PackSummary]:
+def list_packs(session: Session, center: Center, query: PackHistoryQuery) -> Page[DatedPackSummary]:
     conditions = [
         Pack.center_id == center.id,
         *match_dates(Pack.created_at, center, query),
@@ -79,10 +79,10 @@ def list_packs(session: Session, center: Center, query: PackHistoryQuery) -> Pag
     if query.equipment_id:
         pack_ids = select(LoadPack.pack_id).join(Load, Load.id == LoadPack.load_id)
         conditions.append(Pack.id.in_(pack_ids.where(Load.equipment_id == query.equipment_id)))
-    matches = select_pack_summaries().where(*conditions)
+    matches = select_pack_summaries(DatedPackSummary).where(*conditions)
     statement = select_page(matches, query, Pack.created_at, Pack.id)
     rows = session.execute(statement, {"center_id": center.id})
-    packs = [PackSummary.model_validate(row) for row in rows]
+    packs = [DatedPackSummary.model_validate(row) for row in rows]
     return build_page(packs, query, lambda pack: (pack.created_at, pack.id))
 
 

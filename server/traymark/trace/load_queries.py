@@ -50,9 +50,13 @@ def select_location_name() -> ColumnElement[Any]:
     return select_dept_name(func.coalesce(Pack.dept_id, refused_dept_id.scalar_subquery()))
 
 
-def select_pack_summaries() -> AnySelect:
+def select_pack_summaries(schema: type[PackSummary] = PackSummary) -> AnySelect:
     return select_fields(
-        PackSummary, Pack, dept_name=select_location_name(), is_used=check_use_exists(Pack.barcode)
+        schema,
+        Pack,
+        is_returned=Pack.returned_at.is_not(None),
+        dept_name=select_location_name(),
+        is_used=check_use_exists(Pack.barcode),
     )
 
 

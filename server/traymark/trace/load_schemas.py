@@ -20,15 +20,18 @@ class TracedLoad(LoadRead):
 class PackSummary(Schema):
     """A pack in a list, with its present location."""
 
-    id: UUID
     barcode: str
     name: str
     status: PackStatus
-    created_at: datetime
-    returned_at: datetime | None
+    is_returned: bool
     # These two also count a refused dispatch or use, which has happened all the same.
     dept_name: str | None
     is_used: bool
+
+
+class DatedPackSummary(PackSummary):
+    id: UUID
+    created_at: datetime
 
 
 class TracedMachineTest(Schema):

@@ -31,6 +31,7 @@ from traymark.trace.json_queries import (
     select_value,
 )
 from traymark.trace.load_queries import select_loads, select_pack_summaries
+from traymark.trace.load_schemas import DatedPackSummary
 from traymark.trace.models import Correction
 from traymark.trace.pack_schemas import (
     TracedCorrection,
@@ -81,7 +82,7 @@ def select_pack(pack_id: Expression) -> AnySelect:
 
 
 def select_cycle(condition: ColumnElement[bool]) -> ColumnElement[Any]:
-    return build_json_object(select_pack_summaries().where(condition))
+    return build_json_object(select_pack_summaries(DatedPackSummary).where(condition))
 
 
 def select_events(pack_id: Expression) -> AnySelect:

@@ -11,7 +11,7 @@ from traymark.packs.models import Resolution
 from traymark.packs.schemas import EventDetails, PackRead
 from traymark.packs.transitions import EventType
 from traymark.quality.schemas import IssueSummary
-from traymark.trace.load_schemas import PackSummary, TracedLoad
+from traymark.trace.load_schemas import DatedPackSummary, TracedLoad
 from traymark.trace.models import CorrectionKind
 
 
@@ -92,7 +92,9 @@ class TracedEvent(TracedEntry):
     details: EventDetails
     packer_name: str | None
     checker_name: str | None
-    lines: list[TracedCountLine] = Field([], description="Every line of a count or a packing")
+    lines: list[TracedCountLine] = Field(
+        [], description="Every line of a count or a packing. Empty in a patient search"
+    )
 
 
 class TracedRefusal(TracedEntry):
@@ -160,8 +162,8 @@ class PackRecords(Schema):
     uses: list[TracedUse]
     corrections: list[TracedCorrection]
     issues: list[TracedIssue]
-    previous_cycle: PackSummary | None
-    next_cycle: PackSummary | None
+    previous_cycle: DatedPackSummary | None
+    next_cycle: DatedPackSummary | None
 
 
 class PackTrace(PackRecords):

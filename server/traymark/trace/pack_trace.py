@@ -25,13 +25,13 @@ def trace_pack(
     records = PackRecords.model_validate_json(result.scalar_one())
     if records.pack is None and not records.refused_events:
         raise NotFoundError(f"Barcode {barcode} has no records")
+    for event in records.events:
+        if records.pack and event.type in (EventType.COUNTED, EventType.PACKED):
+            event.lines = rebuild_count_lines(records.pack.items, event)
     return build_trace(records, permissions)
 
 
 def build_trace(records: PackRecords, permissions: Collection[Permission]) -> PackTrace:
-    for event in records.events:
-        if records.pack and event.type in (EventType.COUNTED, EventType.PACKED):
-            event.lines = rebuild_count_lines(records.pack.items, event)
     redact_records(records, permissions)
     return PackTrace(**dict(records), verdict=compute_verdict(records, get_current_time()))
 

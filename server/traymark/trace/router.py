@@ -12,7 +12,7 @@ from traymark.trace.correction_schemas import CorrectionInput, CorrectionResult
 from traymark.trace.corrections import correct_entry
 from traymark.trace.history import LoadHistoryQuery, PackHistoryQuery, list_loads, list_packs
 from traymark.trace.load_queries import read_load_detail
-from traymark.trace.load_schemas import LoadDetail, PackSummary, TracedLoad
+from traymark.trace.load_schemas import DatedPackSummary, LoadDetail, TracedLoad
 from traymark.trace.pack_schemas import PackTrace
 from traymark.trace.pack_trace import trace_pack
 from traymark.trace.patient_schemas import PatientQuery, PatientTrace
@@ -57,7 +57,9 @@ def get_load(load_id: UUID, actor: AnyActor) -> LoadDetail:
 
 
 @router.get("/packs")
-def get_packs(query: Annotated[PackHistoryQuery, Query()], actor: AnyActor) -> Page[PackSummary]:
+def get_packs(
+    query: Annotated[PackHistoryQuery, Query()], actor: AnyActor
+) -> Page[DatedPackSummary]:
     with open_session() as session:
         return list_packs(session, actor.center, query)
 
