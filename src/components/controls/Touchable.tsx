@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of everything that can be tapped. It dims while it is pressed. */
+export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+  return (
+    <Pressable role="button" style={({ pressed }) => [style, pressed && { opacity: 0.6 }]} {...props} />
+  );
+}

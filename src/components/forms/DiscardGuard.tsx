@@ -1,0 +1,27 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../controls/Button';
+import { Text } from '../controls/Text';
+import { Dialog } from '../layout/Dialog';
+
+/** Asks before the user leaves a screen whose form has unsaved changes. */
+export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  if (!blockedAction) return null;
+  return (
+    <Dialog
+      title={t('common.discardTitle')}
+      onClose={() => setBlockedAction(null)}
+      footer={
+        <Button variant="danger" label={t('common.discard')} onPress={() => navigation.dispatch(blockedAction)} />
+      }
+    >
+      <Text>{t('common.discardMessage')}</Text>
+    </Dialog>
+  );
+}

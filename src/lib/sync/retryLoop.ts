@@ -1,0 +1,52 @@
+const BASE_DELAY_MS = 1000;
+const MAX_DELAY_MS = 60_000;
+
+/** Doubles with each failure. The jitter keeps devices from retrying all at once. */
+export function computeBackoffMs(failureCount: number): number {
+  const delayMs = Math.min(MAX_DELAY_MS, BASE_DELAY_MS * 2 ** (failureCount - 1));
+  return delayMs * (0.5 + Math.random() / 2);
+}
+
+/** Runs a task on request, one run at a time, and repeats a failed run while it is enabled. */
+export class RetryLoop {
+  private isEnabled = false;
+  private failureCount = 0;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private lastRun: Promise<unknown> = Promise.resolve();
+  private waitingRun: Promise<void> | null = null;
+
+  constructor(private readonly task: () => Promise<void>) {}
+
+  setEnabled(isEnabled: boolean): void {
+    this.isEnabled = isEnabled;
+    clearTimeout(this.retryTimer);
+  }
+
+  /** Settles with a run that starts after this call. Calls made during a run share the next one. */
+  runTask(): Promise<void> {
+    if (!this.waitingRun) {
+      this.waitingRun = this.lastRun.then(() => this.executeTask());
+      this.lastRun = this.waitingRun.catch(() => undefined);
+    }
+    return this.waitingRun;
+  }
+
+  requestRun(): void {
+    if (this.isEnabled) this.runTask().catch(() => undefined);
+  }
+
+  private async executeTask(): Promise<void> {
+    this.waitingRun = null;
+    clearTimeout(this.retryTimer);
+    try {
+      await this.task();
+      this.failureCount = 0;
+    } catch (error) {
+      this.failureCount += 1;
+      if (this.isEnabled) {
+        this.retryTimer = setTimeout(() => this.requestRun(), computeBackoffMs(this.failureCount));
+      }
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,53 @@
+import type { Translation } from './translation';
+
+export const en = {
+  subtitle: 'Sterile supply · {{date}}',
+  zone: { orange: 'Decontamination', blue: 'Clean area', green: 'Sterile store' },
+  waiting: {
+    Collect: 'to fetch', Count: 'to count', Wash: 'to wash', Pack: 'to pack', Sterilize: 'to load', Dispatch: 'in the store',
+  },
+  reportUse: 'Record which patient a pack was used on',
+  traceByPack: 'By pack or load',
+  traceByPatient: 'By pack or patient',
+  openIssues_one: '{{count}} open issue',
+  openIssues_other: '{{count}} open issues',
+  noOpenIssues: 'No open issues',
+  equipment: 'Inspections and maintenance',
+  environment: 'Rooms and alarms',
+  costs: 'Revenue, cost and margin',
+  admin: 'People, sets and rates',
+  review: 'Review',
+  openRecalls_one: '{{count}} open recall.',
+  openRecalls_other: '{{count}} open recalls.',
+  recalledPacks_one: '{{count}} recalled pack has not come back.',
+  recalledPacks_other: '{{count}} recalled packs have not come back.',
+  needsReview_one: '{{count}} refused record needs review.',
+  needsReview_other: '{{count}} refused records need review.',
+  awaitingRelease_one: '{{count}} load awaits release.',
+  awaitingRelease_other: '{{count}} loads await release.',
+  nearExpiry_one: '{{count}} pack in the store expires within {{days}} days.',
+  nearExpiry_other: '{{count}} packs in the store expire within {{days}} days.',
+};
+
+export const zh: Translation<typeof en> = {
+  subtitle: '消毒供应中心 · {{date}}',
+  zone: { orange: '去污区', blue: '检查包装及灭菌区', green: '无菌物品存放区' },
+  waiting: {
+    Collect: '待回收', Count: '待清点', Wash: '待清洗', Pack: '待包装', Sterilize: '待装载', Dispatch: '在库',
+  },
+  reportUse: '登记器械包用于哪位患者',
+  traceByPack: '按包或批次',
+  traceByPatient: '按包或患者',
+  openIssues_other: '{{count}} 个未结问题',
+  noOpenIssues: '没有未结问题',
+  equipment: '巡检与维护',
+  environment: '房间与报警',
+  costs: '收入、成本与结余',
+  admin: '人员、器械包与收费',
+  review: '查看',
+  openRecalls_other: '{{count}} 项召回未结束。',
+  recalledPacks_other: '{{count}} 个召回包尚未收回。',
+  needsReview_other: '{{count}} 条被拒记录待复核。',
+  awaitingRelease_other: '{{count}} 个批次待放行。',
+  nearExpiry_other: '库内 {{count}} 个包将在 {{days}} 天内过期。',
+};

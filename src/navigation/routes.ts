@@ -1,0 +1,28 @@
+import type { RouteDefinition } from '@/config/routes';
+import { accountRoutes } from '@/screens/account/routes';
+import { adminRoutes } from '@/screens/admin/routes';
+import { costsRoutes } from '@/screens/costs/routes';
+import { environmentRoutes } from '@/screens/environment/routes';
+import { equipmentRoutes } from '@/screens/equipment/routes';
+import { homeRoutes } from '@/screens/home/routes';
+import { importsRoutes } from '@/screens/imports/routes';
+import { loadsRoutes } from '@/screens/loads/routes';
+import { qualityRoutes } from '@/screens/quality/routes';
+import { reportUseRoutes } from '@/screens/reportUse/routes';
+import { syncRoutes } from '@/screens/sync/routes';
+import { traceRoutes } from '@/screens/trace/routes';
+
+export const ROUTES: RouteDefinition[] = [
+...homeRoutes,
+...accountRoutes,
+...adminRoutes,
+...costsRoutes,
+...environmentRoutes,
+...equipmentRoutes,
+...importsRoutes,
+...loadsRoutes,
+...qualityRoutes,
+...reportUseRoutes,
+...syncRoutes,
+...traceRoutes,
+];

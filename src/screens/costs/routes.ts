@@ -1,0 +1,3 @@
+import type { RouteDefinition } from '@/config/routes';
+
+export const costsRoutes: RouteDefinition[] = [];

@@ -1,0 +1,34 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PageLayout } from '@/components/layout/PageLayout';
+import { Screen } from '@/components/layout/Screen';
+import { useSession } from '@/security/useSession';
+import { useFormatter } from '@/state/formatter';
+import { useCurrentTime, useExpiryCheckTime } from '@/state/time';
+import { usePacks } from '@/state/workingSet';
+import { useIsWide } from '@/theme/useTheme';
+
+import { Notices } from './Notices';
+import { countWaitingPacks } from './stationCounts';
+import { StationTiles } from './StationTiles';
+import { ToolTiles } from './ToolTiles';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const isWide = useIsWide();
+  const date = useFormatter().formatWeekday(useCurrentTime());
+  const packs = usePacks();
+  const expiryCheckTime = useExpiryCheckTime();
+  const counts = useMemo(() => countWaitingPacks(packs, expiryCheckTime), [packs, expiryCheckTime]);
+  return (
+    <Screen title={user.center.name} subtitle={isWide ? t('home.subtitle', { date }) : date}>
+      <PageLayout>
+        <Notices counts={counts} />
+        <StationTiles counts={counts} />
+        <ToolTiles />
+      </PageLayout>
+    </Screen>
+  );
+}

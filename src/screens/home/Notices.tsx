@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/feedback/Banner';
+import { NEAR_EXPIRY_DAYS } from '@/domain/packs';
+import { usePermission } from '@/security/useSession';
+import { useSyncSummary } from '@/state/syncStatus';
+import { useCurrentTime } from '@/state/time';
+import { useCollection } from '@/state/workingSet';
+
+import type { StationCounts } from './stationCounts';
+
+/** What needs attention, for the roles that can act on it. */
+export function Notices({ counts }: { counts: StationCounts }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useCurrentTime();
+  const canManageQuality = usePermission('manage_quality');
+  const canSterilize = usePermission('sterilize');
+  const canDispatch = usePermission('dispatch');
+  const recalls = [...useCollection('issues').values()].filter(
+    ({ origin }) => origin === 'load_recall' || origin === 'biological_recall',
+  );
+  const finishedLoads = [...useCollection('loads').values()].filter(
+    (load) => load.kind === 'sterilize' && !load.endedAt && Date.parse(load.expectedEndAt) <= now,
+  );
+  const centerRefusalCount = useCollection('refusedEvents').size;
+  const { refusedCount } = useSyncSummary();
+  const reviewCount = Math.max(refusedCount, canManageQuality ? centerRefusalCount : 0);
+  const linkTo = (route: 'Quality' | 'Sync' | 'Sterilize' | 'Stock') => ({
+    label: t('home.review'),
+    onPress: () => navigation.navigate(route),
+  });
+  return (
+    <>
+      {recalls.length > 0 && (
+        <Banner
+          tone="red"
+          title={`${t('home.openRecalls', { count: recalls.length })} ${counts.recalled ? t('home.recalledPacks', { count: counts.recalled }) : ''}`}
+          action={canManageQuality ? linkTo('Quality') : undefined}
+        />
+      )}
+      {reviewCount > 0 && <Banner tone="amber" title={t('home.needsReview', { count: reviewCount })} action={linkTo('Sync')} />}
+      {canSterilize && finishedLoads.length > 0 && (
+        <Banner tone="blue" icon="heat-wave" title={t('home.awaitingRelease', { count: finishedLoads.length })} action={linkTo('Sterilize')} />
+      )}
+      {canDispatch && counts.nearExpiry > 0 && (
+        <Banner tone="amber" icon="clock-alert-outline" title={t('home.nearExpiry', { count: counts.nearExpiry, days: NEAR_EXPIRY_DAYS })} action={linkTo('Stock')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { IconTile } from '@/components/controls/Icon';
+import { Text } from '@/components/controls/Text';
+import { Touchable } from '@/components/controls/Touchable';
+import { useCardStyle } from '@/components/layout/Card';
+import { Row } from '@/components/layout/Stack';
+import { SECTION_PERMISSIONS } from '@/config/sections';
+import { hasPermission, usePermission, useSession } from '@/security/useSession';
+import { useCollection } from '@/state/workingSet';
+import type { Tone } from '@/theme/colors';
+import { SECTION_APPEARANCES } from '@/theme/icons';
+import { spacing } from '@/theme/tokens';
+
+const TOOL_NAMES = ['ReportUse', 'Trace', 'Quality', 'Equipment', 'Environment', 'Costs', 'Admin'] as const;
+
+type ToolName = (typeof TOOL_NAMES)[number];
+
+interface ToolSummary {
+  text: string;
+  /** Set when the text calls for attention. */
+  tone?: Tone;
+}
+
+function useToolSummaries(): Record<ToolName, ToolSummary> {
+  const { t } = useTranslation();
+  const canTracePatients = usePermission('trace_patient');
+  const issueCount = useCollection('issues').size;
+  return {
+    ReportUse: { text: t('home.reportUse') },
+    Trace: { text: t(canTracePatients ? 'home.traceByPatient' : 'home.traceByPack') },
+    Quality: { text: issueCount ? t('home.openIssues', { count: issueCount }) : t('home.noOpenIssues') },
+    Equipment: { text: t('home.equipment') },
+    Environment: { text: t('home.environment') },
+    Costs: { text: t('home.costs') },
+    Admin: { text: t('home.admin') },
+  };
+}
+
+export function ToolTiles(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const cardStyle = useCardStyle();
+  const summaries = useToolSummaries();
+  return (
+    <Row align="stretch" isWrapping>
+      {TOOL_NAMES.filter((tool) => hasPermission(user, SECTION_PERMISSIONS[tool])).map((tool) => (
+        <Touchable key={tool} onPress={() => navigation.navigate(tool)} style={[cardStyle, styles.tile, tool === 'ReportUse' && styles.fullWidth]}>
+          <Row gap="sm" isWrapping>
+            <IconTile {...SECTION_APPEARANCES[tool]} size={40} />
+            <Text variant="bodyStrong">{t(`terms.section.${tool}`)}</Text>
+          </Row>
+          <Text variant={summaries[tool].tone ? 'smallStrong' : 'small'} tone={summaries[tool].tone}>
+            {summaries[tool].text}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexBasis: '40%', gap: spacing.sm, padding: spacing.lg, paddingRight: spacing.sm },
+  fullWidth: { flexBasis: '100%' },
+});
