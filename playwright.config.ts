@@ -25,6 +25,11 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'test/e2e', testMatch: '*.spec.ts' },
     { name: 'demo-data', testDir: 'test/screenshots', testMatch: 'demoData.setup.ts' },
-    { name: 'screenshots', testDir: 'test/screenshots', testMatch: '*.spec.ts', dependencies: ['demo-data'] },
+    {
+      name: 'screenshots',
+      testDir: 'test/screenshots',
+      testMatch: '*.spec.ts',
+      dependencies: ['demo-data'],
+    },
   ],
 });

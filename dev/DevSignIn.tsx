@@ -1,11 +1,10 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/controls/Button';
 import { Text } from '@/components/controls/Text';
 import { Row, Stack } from '@/components/layout/Stack';
 import type { Role } from '@/generated/api';
 import type { SignInOptions } from '@/screens/signIn/SignInScreen';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import logins from './logins.json';
 
@@ -21,7 +20,12 @@ function TestLogins({ signIn }: { signIn(email: string, password: string): void 
             {logins.users
               .filter((user) => user.center === centerName)
               .map(({ email, role }) => (
-                <Button key={email} variant="link" label={t(`terms.role.${role as Role}`)} onPress={() => signIn(email, logins.password)} />
+                <Button
+                  key={email}
+                  variant="link"
+                  label={t(`terms.role.${role as Role}`)}
+                  onPress={() => signIn(email, logins.password)}
+                />
               ))}
           </Row>
         </Stack>

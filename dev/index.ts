@@ -1,13 +1,12 @@
 import '@/device/native/polyfills';
 
-import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
-import { Platform } from 'react-native';
-
 import { App } from '@/App';
 import type * as NativeDevice from '@/device/native';
 import type { DeviceServices } from '@/device/types';
 import { runBackgroundSync } from '@/security/backgroundSync';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
 
 import type * as BrowserDevice from './browser';
 import { devSignInOptions } from './DevSignIn';

@@ -30,7 +30,9 @@ export function App({ services, signInOptions }: AppProps): ReactElement {
   const manager = getSessionManager(services);
   const { isRestored, session } = useStore(manager.store);
   const deviceLanguage = services.getLanguageTag().startsWith('zh') ? 'zh' : 'en';
-  const language = session ? (session.user.language ?? session.user.center.language) : deviceLanguage;
+  const language = session
+    ? (session.user.language ?? session.user.center.language)
+    : deviceLanguage;
 
   useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
   useEffect(() => {

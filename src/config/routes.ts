@@ -4,7 +4,6 @@ import type { EquipmentKind, Permission } from '@/generated/api';
 
 /** Every screen and its parameters. */
 export type RouteParams = {
-  SignIn: undefined;
   Home: undefined;
   Sync: undefined;
 
@@ -21,14 +20,16 @@ export type RouteParams = {
   Programs: undefined;
 
   ReportUse: undefined;
-  Trace: { barcode?: string } | undefined;
+  Trace: undefined;
+  PackTrace: { barcode: string };
+  PatientTrace: undefined;
+  History: { tab?: 'loads' | 'packs'; equipmentId?: string } | undefined;
   LoadDetail: { loadId: string };
 
-  Quality: undefined;
-  IssueDetail: { issueId: string };
-  ReportIssue: { packId?: string; loadId?: string; subjectName?: string } | undefined;
-  RecallLoad: { loadId: string };
-  RecallPack: { barcode: string };
+  Quality: { issueId?: string } | undefined;
+  ReportIssue: { packId?: string; barcode?: string; loadId?: string } | undefined;
+  Recall: { barcode: string } | { loadId: string } | { equipmentId: string };
+  RecallProgress: { issueId: string };
 
   Equipment: undefined;
   EquipmentDetail: { equipmentId: string };
@@ -36,9 +37,11 @@ export type RouteParams = {
   Environment: undefined;
   Alarms: { alarmId?: string } | undefined;
 
-  Costs: undefined;
-  Rates: undefined;
-  Import: undefined;
+  Costs: { month?: string } | undefined;
+  Statement: { departmentId: string; month: string };
+  CostEntries: { month: string };
+  Rates: { templateId?: string } | undefined;
+  Import: { kind?: 'departments' | 'templates' } | undefined;
 
   Admin: undefined;
   Departments: undefined;

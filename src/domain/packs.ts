@@ -23,7 +23,9 @@ export function computeExpiry(packedAt: string, shelfLifeDays: number): string {
 }
 
 export function isExpired(pack: PackRead, now: number): boolean {
-  return pack.status === 'expired' || (pack.expiresAt !== null && Date.parse(pack.expiresAt) <= now);
+  return (
+    pack.status === 'expired' || (pack.expiresAt !== null && Date.parse(pack.expiresAt) <= now)
+  );
 }
 
 export function isNearExpiry(pack: PackRead, now: number): boolean {

@@ -5,7 +5,9 @@ import { findErrorMessage } from './errorMessages';
 
 function flattenMessages(catalog, prefix = '') {
   return Object.entries(catalog).flatMap(([key, value]) =>
-    typeof value === 'string' ? [[prefix + key, value]] : flattenMessages(value, `${prefix}${key}.`),
+    typeof value === 'string'
+      ? [[prefix + key, value]]
+      : flattenMessages(value, `${prefix}${key}.`),
   );
 }
 

@@ -22,7 +22,31 @@ import * as terms from './terms';
 import * as trace from './trace';
 import * as validation from './validation';
 
-const catalogs = { account, admin, collect, common, costs, count, dispatch, environment, equipment, errors, home, imports, loads, media, pack, quality, reportUse, scan, signIn, sync, terms, trace, validation };
+const catalogs = {
+  account,
+  admin,
+  collect,
+  common,
+  costs,
+  count,
+  dispatch,
+  environment,
+  equipment,
+  errors,
+  home,
+  imports,
+  loads,
+  media,
+  pack,
+  quality,
+  reportUse,
+  scan,
+  signIn,
+  sync,
+  terms,
+  trace,
+  validation,
+};
 
 type Catalogs = typeof catalogs;
 export type Messages = { [Name in keyof Catalogs]: Catalogs[Name]['en'] };

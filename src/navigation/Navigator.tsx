@@ -1,4 +1,8 @@
-import { NavigationContainer, type NavigationState, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  type NavigationState,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { Portal } from 'react-native-paper';
@@ -31,7 +35,9 @@ export function Navigator(): ReactElement {
   function openSection(section: SectionName): void {
     const routes = [{ name: 'Home', key: navigationRef.getRootState()?.routes[0]?.key }];
     navigationRef.reset(
-      section === 'Home' ? { index: 0, routes } : { index: 1, routes: [...routes, { name: section }] },
+      section === 'Home'
+        ? { index: 0, routes }
+        : { index: 1, routes: [...routes, { name: section }] },
     );
   }
 
@@ -47,10 +53,22 @@ export function Navigator(): ReactElement {
         <Row gap="none" align="stretch" isFlexible>
           {isWide && <Rail activeSection={activeSection} onSelect={openSection} />}
           <Stack isFlexible>
-            <NativeStack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true, animation: isWide ? 'none' : 'default' }}>
-              {ROUTES.filter(({ permissions = [] }) => hasPermission(user, permissions)).map(({ name, component }) => (
-                <NativeStack.Screen key={name} name={name} component={component as ComponentType} />
-              ))}
+            <NativeStack.Navigator
+              screenOptions={{
+                headerShown: false,
+                freezeOnBlur: true,
+                animation: isWide ? 'none' : 'default',
+              }}
+            >
+              {ROUTES.filter(({ permissions = [] }) => hasPermission(user, permissions)).map(
+                ({ name, component }) => (
+                  <NativeStack.Screen
+                    key={name}
+                    name={name}
+                    component={component as ComponentType}
+                  />
+                ),
+              )}
             </NativeStack.Navigator>
           </Stack>
         </Row>

@@ -34,7 +34,15 @@ export function Rail({ activeSection, onSelect }: RailProps): ReactElement {
     group.filter((section) => hasPermission(user, SECTION_PERMISSIONS[section])),
   ).filter((group) => group.length > 0);
   return (
-    <View role="navigation" style={{ width: sizes.rail + insets.left, paddingLeft: insets.left, paddingTop: insets.top, backgroundColor: colors.rail }}>
+    <View
+      role="navigation"
+      style={{
+        width: sizes.rail + insets.left,
+        paddingLeft: insets.left,
+        paddingTop: insets.top,
+        backgroundColor: colors.rail,
+      }}
+    >
       <Row style={styles.brand}>
         <Logo size={32} />
         <Text variant="title" color="onStrip" style={styles.brandName}>
@@ -44,9 +52,16 @@ export function Rail({ activeSection, onSelect }: RailProps): ReactElement {
       <ScrollView contentContainerStyle={[styles.list, { paddingBottom: insets.bottom }]}>
         {groups.map((group, index) => (
           <View key={group[0]}>
-            {index > 0 && <View style={[styles.divider, { backgroundColor: colors.railDivider }]} />}
+            {index > 0 && (
+              <View style={[styles.divider, { backgroundColor: colors.railDivider }]} />
+            )}
             {group.map((section) => (
-              <RailItem key={section} section={section} isActive={section === activeSection} onPress={() => onSelect(section)} />
+              <RailItem
+                key={section}
+                section={section}
+                isActive={section === activeSection}
+                onPress={() => onSelect(section)}
+              />
             ))}
           </View>
         ))}
@@ -66,9 +81,17 @@ function RailItem({ section, isActive, onPress }: RailItemProps): ReactElement {
   const { colors } = useTheme();
   const color = isActive ? 'railActiveText' : 'railText';
   return (
-    <Touchable role="link" onPress={onPress} style={[styles.item, isActive && { backgroundColor: colors.railActiveFill }]}>
+    <Touchable
+      role="link"
+      onPress={onPress}
+      style={[styles.item, isActive && { backgroundColor: colors.railActiveFill }]}
+    >
       <Icon name={SECTION_APPEARANCES[section].icon} color={color} />
-      <Text color={color} numberOfLines={2} style={[styles.label, { fontFamily: isActive ? fonts.semibold : fonts.medium }]}>
+      <Text
+        color={color}
+        numberOfLines={2}
+        style={[styles.label, { fontFamily: isActive ? fonts.semibold : fonts.medium }]}
+      >
         {t(`terms.section.${section}`)}
       </Text>
     </Touchable>

@@ -22,8 +22,13 @@ function SessionEffects(): null {
 export function SignedInApp(): ReactElement {
   const { storage } = useDevice();
   const { engine, user } = useSession();
-  const [cache] = useState(() => createQueryCache(storage, `${engine.scope}|queries|${user.userId}`));
-  const hasWorkingSet = useStore(engine.workingSet.store, (state) => state.position.changeNumber > 0);
+  const [cache] = useState(() =>
+    createQueryCache(storage, `${engine.scope}|queries|${user.userId}`),
+  );
+  const hasWorkingSet = useStore(
+    engine.workingSet.store,
+    (state) => state.position.changeNumber > 0,
+  );
   return (
     <PersistQueryClientProvider client={cache.client} persistOptions={cache.persistOptions}>
       <SessionEffects />

@@ -13,16 +13,16 @@ import { syncRoutes } from '@/screens/sync/routes';
 import { traceRoutes } from '@/screens/trace/routes';
 
 export const ROUTES: RouteDefinition[] = [
-...homeRoutes,
-...accountRoutes,
-...adminRoutes,
-...costsRoutes,
-...environmentRoutes,
-...equipmentRoutes,
-...importsRoutes,
-...loadsRoutes,
-...qualityRoutes,
-...reportUseRoutes,
-...syncRoutes,
-...traceRoutes,
+  ...homeRoutes,
+  ...accountRoutes,
+  ...adminRoutes,
+  ...costsRoutes,
+  ...environmentRoutes,
+  ...equipmentRoutes,
+  ...importsRoutes,
+  ...loadsRoutes,
+  ...qualityRoutes,
+  ...reportUseRoutes,
+  ...syncRoutes,
+  ...traceRoutes,
 ];

@@ -6,7 +6,12 @@ import type { PackIndex } from '@/domain/packs';
 import { listWaitingPacks, type Station } from '@/domain/scanChecks';
 import { sortByName } from '@/domain/search';
 import type { PackRead } from '@/generated/api';
-import { type Collection, type CollectionName, type RecordOf, selectCollection } from '@/lib/sync/workingSet';
+import {
+  type Collection,
+  type CollectionName,
+  type RecordOf,
+  selectCollection,
+} from '@/lib/sync/workingSet';
 import { useSession } from '@/security/useSession';
 
 import { useExpiryCheckTime } from './time';
@@ -24,7 +29,11 @@ export function useActiveRecords<Name extends CatalogName>(name: Name): RecordOf
   const collection = useCollection(name);
   const { language } = useTranslation().i18n;
   return useMemo(
-    () => sortByName([...collection.values()].filter((record) => record.active), language),
+    () =>
+      sortByName(
+        [...collection.values()].filter((record) => record.active),
+        language,
+      ),
     [collection, language],
   );
 }

@@ -1,6 +1,14 @@
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
-import { type Colors, darkColors, darkTones, lightColors, lightTones, type Tone, type ToneColors } from './colors';
+import {
+  type Colors,
+  darkColors,
+  darkTones,
+  lightColors,
+  lightTones,
+  type Tone,
+  type ToneColors,
+} from './colors';
 import { WIDE_LAYOUT_MIN_WIDTH } from './tokens';
 
 export interface Theme {

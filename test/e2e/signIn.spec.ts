@@ -21,5 +21,11 @@ test('the session survives a restart', async ({ page, emptyCenter }) => {
 test('the rail holds only the sections of the role', async ({ page, emptyCenter }) => {
   await signIn(page, await emptyCenter.addUser('decon'));
 
-  await expect(page.getByRole('navigation').getByRole('link')).toHaveText([/Home/, /Collect/, /Count/, /Wash/, /Trace/]);
+  await expect(page.getByRole('navigation').getByRole('link')).toHaveText([
+    /Home/,
+    /Collect/,
+    /Count/,
+    /Wash/,
+    /Trace/,
+  ]);
 });

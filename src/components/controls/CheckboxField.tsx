@@ -14,7 +14,11 @@ export function CheckMark({ isChecked }: { isChecked: boolean }): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={styles.inert}>
-      <Checkbox value={isChecked} color={isChecked ? fixedColors.brand : colors.muted} style={styles.box} />
+      <Checkbox
+        value={isChecked}
+        color={isChecked ? fixedColors.brand : colors.muted}
+        style={styles.box}
+      />
     </View>
   );
 }
@@ -28,7 +32,12 @@ export interface CheckboxFieldProps {
 
 export function CheckboxField({ label, hint, value, onChange }: CheckboxFieldProps): ReactElement {
   return (
-    <Touchable role="checkbox" aria-checked={value} onPress={() => onChange(!value)} style={styles.row}>
+    <Touchable
+      role="checkbox"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
       <CheckMark isChecked={value} />
       <View style={styles.texts}>
         <Text>{label}</Text>
@@ -39,7 +48,12 @@ export function CheckboxField({ label, hint, value, onChange }: CheckboxFieldPro
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   inert: { pointerEvents: 'none' },
   box: { width: 24, height: 24, borderRadius: 6 },
   texts: { flex: 1 },

@@ -35,7 +35,11 @@ export function ChoiceField<Value extends string>(props: ChoiceFieldProps<Value>
   const { colors, tones } = useTheme();
   return (
     <Field {...field}>
-      <View role="radiogroup" aria-label={field.label} style={[styles.group, !isVertical && styles.row]}>
+      <View
+        role="radiogroup"
+        aria-label={field.label}
+        style={[styles.group, !isVertical && styles.row]}
+      >
         {options.map((option) => {
           const isSelected = option.value === value;
           const tone = isSelected ? (option.tone ?? 'blue') : undefined;
@@ -51,8 +55,16 @@ export function ChoiceField<Value extends string>(props: ChoiceFieldProps<Value>
               style={[
                 styles.option,
                 isVertical ? styles.card : styles.segment,
-                { borderColor: field.error ? colors.danger : colors.border, backgroundColor: colors.card },
-                tone && { borderWidth: 2, margin: -1, borderColor: tones[tone].solid, backgroundColor: tones[tone].fill },
+                {
+                  borderColor: field.error ? colors.danger : colors.border,
+                  backgroundColor: colors.card,
+                },
+                tone && {
+                  borderWidth: 2,
+                  margin: -1,
+                  borderColor: tones[tone].solid,
+                  backgroundColor: tones[tone].fill,
+                },
               ]}
             >
               {icon && <Icon name={icon} size={isVertical ? 22 : 20} tone={tone} />}

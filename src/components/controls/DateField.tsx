@@ -17,7 +17,12 @@ export interface DateFieldProps extends FieldProps {
   placeholder?: string;
 }
 
-export function DateField({ mode = 'date', value, onChange, ...field }: DateFieldProps): ReactElement {
+export function DateField({
+  mode = 'date',
+  value,
+  onChange,
+  ...field
+}: DateFieldProps): ReactElement {
   const { DatePicker } = useDevice().controls;
   const { t } = useTranslation();
   const formatter = useFormatter();

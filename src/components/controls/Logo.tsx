@@ -10,7 +10,13 @@ export function Logo({ size }: { size: number }): ReactElement {
   return (
     <Svg width={size} height={size} viewBox="0 0 1024 1024" aria-hidden>
       <Rect width={1024} height={1024} rx={232} fill={fixedColors.brand} />
-      <Path d={GLYPH_PATH} fill="none" stroke={fixedColors.white} strokeWidth={60} strokeLinecap="round" />
+      <Path
+        d={GLYPH_PATH}
+        fill="none"
+        stroke={fixedColors.white}
+        strokeWidth={60}
+        strokeLinecap="round"
+      />
     </Svg>
   );
 }

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { describeError } from '@/lib/api/errors';
 import { useIsReadOnly } from '@/state/syncStatus';
 
+import { Button, type ButtonProps } from './Button';
 import { Banner } from '../feedback/Banner';
 import { Stack } from '../layout/Stack';
-import { Button, type ButtonProps } from './Button';
 
 interface MainActionProps extends ButtonProps {
   /** The save that the button starts. Its progress and failure are shown here. */

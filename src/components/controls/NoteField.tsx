@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import { radius, sizes, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
-import { Row, Stack } from '../layout/Stack';
 import { Text } from './Text';
 import { TextField, type TextFieldProps } from './TextField';
 import { Touchable } from './Touchable';
+import { Row, Stack } from '../layout/Stack';
 
 export interface NoteFieldProps extends TextFieldProps {
   /** Common reasons. One tap adds a reason to the note. */
@@ -25,8 +25,13 @@ export function NoteField({ suggestions = [], ...props }: NoteFieldProps): React
           {unusedSuggestions.map((suggestion) => (
             <Touchable
               key={suggestion}
-              onPress={() => props.onChange([props.value.trim(), suggestion].filter(Boolean).join('; '))}
-              style={[styles.suggestion, { borderColor: colors.divider, backgroundColor: colors.panel }]}
+              onPress={() =>
+                props.onChange([props.value.trim(), suggestion].filter(Boolean).join('; '))
+              }
+              style={[
+                styles.suggestion,
+                { borderColor: colors.divider, backgroundColor: colors.panel },
+              ]}
             >
               <Text variant="small" color="text">
                 {suggestion}

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/theme/icons';
 
-import { ListRow } from '../layout/ListRow';
-import { PickerDialog } from '../layout/PickerDialog';
 import type { Option } from './ChoiceField';
 import { Field, type FieldProps, useInputFrameStyle } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { ListRow } from '../layout/ListRow';
+import { PickerDialog } from '../layout/PickerDialog';
 
 interface PickerButtonProps extends FieldProps {
   text: string | undefined;
@@ -19,12 +19,22 @@ interface PickerButtonProps extends FieldProps {
 }
 
 /** A field that shows a value and opens a picker. */
-export function PickerButton({ text, placeholder, icon, onPress, ...field }: PickerButtonProps): ReactElement {
+export function PickerButton({
+  text,
+  placeholder,
+  icon,
+  onPress,
+  ...field
+}: PickerButtonProps): ReactElement {
   const { t } = useTranslation();
   const shownText = text ?? placeholder ?? t('common.choose');
   return (
     <Field {...field}>
-      <Touchable aria-label={`${field.label}: ${shownText}`} onPress={onPress} style={useInputFrameStyle(field.error)}>
+      <Touchable
+        aria-label={`${field.label}: ${shownText}`}
+        onPress={onPress}
+        style={useInputFrameStyle(field.error)}
+      >
         <Text color={text ? 'text' : 'muted'} numberOfLines={1} style={{ flex: 1 }}>
           {shownText}
         </Text>

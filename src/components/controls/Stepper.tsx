@@ -22,17 +22,31 @@ interface StepperProps {
   hasError?: boolean;
 }
 
-export function Stepper({ label, value, onChange, min = 0, max, hasError }: StepperProps): ReactElement {
+export function Stepper({
+  label,
+  value,
+  onChange,
+  min = 0,
+  max,
+  hasError,
+}: StepperProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   useFocusClaim(isFocused);
   const parsed = parseNumber(value);
   const quantity = parsed.kind === 'number' ? Math.round(parsed.value) : min;
-  const changeBy = (step: number) => onChange(String(Math.min(max, Math.max(min, quantity + step))));
+  const changeBy = (step: number) =>
+    onChange(String(Math.min(max, Math.max(min, quantity + step))));
   return (
     <View style={styles.stepper}>
-      <IconButton icon="minus" isOutlined label={t('common.decrease', { name: label })} isDisabled={quantity <= min} onPress={() => changeBy(-1)} />
+      <IconButton
+        icon="minus"
+        isOutlined
+        label={t('common.decrease', { name: label })}
+        isDisabled={quantity <= min}
+        onPress={() => changeBy(-1)}
+      />
       <BareInput
         aria-label={label}
         value={value}
@@ -44,7 +58,13 @@ export function Stepper({ label, value, onChange, min = 0, max, hasError }: Step
         selectTextOnFocus
         style={[styles.input, hasError && { color: colors.danger }]}
       />
-      <IconButton icon="plus" isOutlined label={t('common.increase', { name: label })} isDisabled={quantity >= max} onPress={() => changeBy(1)} />
+      <IconButton
+        icon="plus"
+        isOutlined
+        label={t('common.increase', { name: label })}
+        isDisabled={quantity >= max}
+        onPress={() => changeBy(1)}
+      />
     </View>
   );
 }

@@ -21,7 +21,14 @@ const DEFAULT_COLORS: Partial<Record<TextVariant, keyof Colors>> = {
   overline: 'muted',
 };
 
-export function Text({ variant = 'body', color, tone, align, style, ...props }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  color,
+  tone,
+  align,
+  style,
+  ...props
+}: TextProps): ReactElement {
   const { colors, tones } = useTheme();
   const textColor = tone ? tones[tone].text : colors[color ?? DEFAULT_COLORS[variant] ?? 'text'];
   return (

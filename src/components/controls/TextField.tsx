@@ -19,7 +19,8 @@ export interface TextFieldProps extends FieldProps, Omit<BareInputProps, 'style'
 }
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const { label, isLabelHidden, hint, error, style, unit, icon, onChange, onBlur, ...input } = props;
+  const { label, isLabelHidden, hint, error, style, unit, icon, onChange, onBlur, ...input } =
+    props;
   const [isFocused, setIsFocused] = useState(false);
   const frameStyle = useInputFrameStyle(error, isFocused);
   useFocusClaim(isFocused);
@@ -49,7 +50,14 @@ export function SearchField(
 ): ReactElement {
   const label = useTranslation().t('common.search');
   return (
-    <TextField label={label} placeholder={label} isLabelHidden icon="magnify" autoCorrect={false} {...props} />
+    <TextField
+      label={label}
+      placeholder={label}
+      isLabelHidden
+      icon="magnify"
+      autoCorrect={false}
+      {...props}
+    />
   );
 }
 

@@ -8,6 +8,10 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 /** The base of everything that can be tapped. It dims while it is pressed. */
 export function Touchable({ style, ...props }: TouchableProps): ReactElement {
   return (
-    <Pressable role="button" style={({ pressed }) => [style, pressed && { opacity: 0.6 }]} {...props} />
+    <Pressable
+      role="button"
+      style={({ pressed }) => [style, pressed && { opacity: 0.6 }]}
+      {...props}
+    />
   );
 }

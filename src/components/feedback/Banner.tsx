@@ -30,7 +30,11 @@ export function Banner({ tone, title, message, icon, action }: BannerProps): Rea
   const isWide = useIsWide();
   const style = [styles.banner, { backgroundColor: fill, borderColor: border }];
   const actionLabel = action && (
-    <Text variant={isWide ? 'bodyStrong' : 'smallStrong'} tone={tone} style={!isWide && styles.underlined}>
+    <Text
+      variant={isWide ? 'bodyStrong' : 'smallStrong'}
+      tone={tone}
+      style={!isWide && styles.underlined}
+    >
       {action.label}
     </Text>
   );
@@ -38,8 +42,16 @@ export function Banner({ tone, title, message, icon, action }: BannerProps): Rea
     <>
       <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information-outline'} size={24} tone={tone} />
       <View style={styles.texts}>
-        {title ? <Text variant="bodyStrong" tone={tone}>{title}</Text> : null}
-        {message ? <Text variant="small" tone={tone}>{message}</Text> : null}
+        {title ? (
+          <Text variant="bodyStrong" tone={tone}>
+            {title}
+          </Text>
+        ) : null}
+        {message ? (
+          <Text variant="small" tone={tone}>
+            {message}
+          </Text>
+        ) : null}
         {!isWide && actionLabel}
       </View>
       {isWide && actionLabel}

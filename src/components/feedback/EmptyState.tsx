@@ -19,13 +19,25 @@ interface EmptyStateProps {
   action?: { label: string; onPress(): void } | false;
 }
 
-export function EmptyState({ icon, tone = 'indigo', title, message, action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  tone = 'indigo',
+  title,
+  message,
+  action,
+}: EmptyStateProps): ReactElement {
   return (
     <Stack gap="md" style={styles.container}>
       <IconTile icon={icon} tone={tone} size={56} />
       <Stack gap="xs" style={styles.texts}>
-        <Text variant="bodyStrong" align="center">{title}</Text>
-        {message ? <Text variant="small" align="center">{message}</Text> : null}
+        <Text variant="bodyStrong" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="small" align="center">
+            {message}
+          </Text>
+        ) : null}
       </Stack>
       {action && <Button {...action} />}
     </Stack>

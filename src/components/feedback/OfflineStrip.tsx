@@ -24,7 +24,10 @@ export function OfflineStrip(): ReactElement | null {
   if (!isOffline) return null;
   const time = formatter.formatRecentTime(lastContactTime ?? now, now);
   return (
-    <Touchable onPress={() => navigation.navigate('Sync')} style={[styles.strip, { backgroundColor: colors.strip }]}>
+    <Touchable
+      onPress={() => navigation.navigate('Sync')}
+      style={[styles.strip, { backgroundColor: colors.strip }]}
+    >
       <Icon name="cloud-off-outline" size={20} color="onStrip" />
       <Text variant="smallStrong" color="onStrip" style={styles.text}>
         {joinDetails(

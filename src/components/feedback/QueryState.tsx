@@ -36,5 +36,11 @@ export function CachedNotice({ query }: QueryProps): ReactElement | null {
   const { isOffline } = useSyncSummary();
   if (query.data === undefined || !(query.error || isOffline)) return null;
   const time = formatter.formatDateTime(query.dataUpdatedAt);
-  return <Banner tone="amber" icon="cloud-off-outline" message={t('common.connection.cached', { time })} />;
+  return (
+    <Banner
+      tone="amber"
+      icon="cloud-off-outline"
+      message={t('common.connection.cached', { time })}
+    />
+  );
 }

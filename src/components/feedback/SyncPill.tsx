@@ -23,7 +23,11 @@ function describeSummary(summary: SyncSummary, t: TFunction): ComponentProps<typ
     return { tone: 'neutral', icon: 'cloud-off-outline', label: t('common.connection.offline') };
   }
   if (isReadOnly) {
-    return { tone: 'neutral', icon: 'cloud-sync-outline', label: t('common.connection.connecting') };
+    return {
+      tone: 'neutral',
+      icon: 'cloud-sync-outline',
+      label: t('common.connection.connecting'),
+    };
   }
   return { tone: 'green', icon: 'cloud-check-outline', label: t('common.connection.upToDate') };
 }
@@ -32,7 +36,10 @@ export function SyncPill(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Touchable onPress={() => navigation.navigate('Sync')} style={{ minHeight: sizes.touchTarget, justifyContent: 'center' }}>
+    <Touchable
+      onPress={() => navigation.navigate('Sync')}
+      style={{ minHeight: sizes.touchTarget, justifyContent: 'center' }}
+    >
       <Chip {...describeSummary(useSyncSummary(), t)} />
     </Touchable>
   );

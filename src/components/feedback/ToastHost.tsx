@@ -13,7 +13,14 @@ export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
   if (!toast) return null;
   return (
-    <Snackbar key={toast.key} visible duration={TOAST_DURATION_MS} onDismiss={hideToast} wrapperStyle={styles.wrapper} style={styles.toast}>
+    <Snackbar
+      key={toast.key}
+      visible
+      duration={TOAST_DURATION_MS}
+      onDismiss={hideToast}
+      wrapperStyle={styles.wrapper}
+      style={styles.toast}
+    >
       <Text variant="smallStrong" color="onStrip">
         {toast.message}
       </Text>

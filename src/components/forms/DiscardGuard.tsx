@@ -18,7 +18,11 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElem
       title={t('common.discardTitle')}
       onClose={() => setBlockedAction(null)}
       footer={
-        <Button variant="danger" label={t('common.discard')} onPress={() => navigation.dispatch(blockedAction)} />
+        <Button
+          variant="danger"
+          label={t('common.discard')}
+          onPress={() => navigation.dispatch(blockedAction)}
+        />
       }
     >
       <Text>{t('common.discardMessage')}</Text>

@@ -22,7 +22,11 @@ type BoundField<Props> = <Input extends FieldValues, Output>(
 function bindField<Props>(Component: (props: Props) => ReactElement): BoundField<Props> {
   return function FormField({ control, name, ...props }) {
     const { field, fieldState } = useController({ control, name });
-    const binding = { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
+    const binding = {
+      value: field.value,
+      onChange: field.onChange,
+      error: fieldState.error?.message,
+    };
     return <Component key={name} {...({ ...binding, ...props } as Props)} />;
   };
 }

@@ -37,12 +37,21 @@ export function AccountButton(): ReactElement {
   const navigation = useNavigation();
   const { user } = useSession();
   return (
-    <Touchable aria-label={t('terms.section.Account')} onPress={() => navigation.navigate('Account')} style={styles.button}>
+    <Touchable
+      aria-label={t('terms.section.Account')}
+      onPress={() => navigation.navigate('Account')}
+      style={styles.button}
+    >
       <Initials name={user.displayName} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'flex-end', justifyContent: 'center' },
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
 });

@@ -4,8 +4,8 @@ import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { radius, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
-import { Text } from '../controls/Text';
 import { Row } from './Stack';
+import { Text } from '../controls/Text';
 
 export function useCardStyle(): ViewStyle {
   const { colors } = useTheme();
@@ -54,7 +54,13 @@ export function CardHeader({ title, subtitle, badge, action }: CardHeaderProps):
 }
 
 /** A label and its value on one line. */
-export function DetailRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
+export function DetailRow({
+  label,
+  children,
+}: {
+  label: string;
+  children: ReactNode;
+}): ReactElement {
   return (
     <Row style={styles.detailRow}>
       <Text variant="small">{label}</Text>

@@ -5,10 +5,10 @@ import { Modal, Portal } from 'react-native-paper';
 
 import { spacing } from '@/theme/tokens';
 
-import { IconButton } from '../controls/Button';
-import { useFocusClaim } from '../controls/focusClaims';
 import { CardHeader, useCardStyle } from './Card';
 import { Stack } from './Stack';
+import { IconButton } from '../controls/Button';
+import { useFocusClaim } from '../controls/focusClaims';
 
 interface DialogProps {
   title: string;
@@ -23,7 +23,14 @@ interface DialogProps {
 }
 
 /** Open while it is mounted. */
-export function Dialog({ title, onClose, children, footer, isFlush, isForm }: DialogProps): ReactElement {
+export function Dialog({
+  title,
+  onClose,
+  children,
+  footer,
+  isFlush,
+  isForm,
+}: DialogProps): ReactElement {
   const { t } = useTranslation();
   const cardStyle = useCardStyle();
   useFocusClaim(true);
@@ -38,7 +45,10 @@ export function Dialog({ title, onClose, children, footer, isFlush, isForm }: Di
         contentContainerStyle={[cardStyle, styles.card]}
       >
         <View role="dialog" aria-label={title} style={styles.content}>
-          <CardHeader title={title} action={<IconButton icon="close" label={t('common.close')} onPress={onClose} />} />
+          <CardHeader
+            title={title}
+            action={<IconButton icon="close" label={t('common.close')} onPress={onClose} />}
+          />
           {isFlush ? (
             children
           ) : (

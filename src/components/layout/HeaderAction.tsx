@@ -9,5 +9,7 @@ import { Button, type ButtonProps, IconButton } from '../controls/Button';
 export function HeaderAction(props: ButtonProps & { icon: IconName }): ReactElement {
   const { icon, label, onPress, isDisabled, isBusy } = props;
   if (useIsWide()) return <Button {...props} />;
-  return <IconButton icon={icon} label={label} onPress={onPress} isDisabled={isDisabled || isBusy} />;
+  return (
+    <IconButton icon={icon} label={label} onPress={onPress} isDisabled={isDisabled || isBusy} />
+  );
 }

@@ -57,7 +57,10 @@ function WideListLayout<Item>(props: ListLayoutProps<Item>): ReactElement {
             empty
           ) : (
             <View style={[styles.fill, !header && styles.withoutTopDivider]}>
-              <FlashList {...getListProps(props)} renderItem={({ item, index }) => renderItem(item, index)} />
+              <FlashList
+                {...getListProps(props)}
+                renderItem={({ item, index }) => renderItem(item, index)}
+              />
             </View>
           )}
         </Card>
@@ -81,13 +84,19 @@ function NarrowListLayout<Item>(props: ListLayoutProps<Item>): ReactElement {
   const slice = [styles.slice, { backgroundColor: colors.card, borderColor: colors.divider }];
   return (
     <>
-      {top ? <Stack gap="md" style={styles.top}>{top}</Stack> : null}
+      {top ? (
+        <Stack gap="md" style={styles.top}>
+          {top}
+        </Stack>
+      ) : null}
       <FlashList
         {...getListProps(props)}
         contentContainerStyle={{ ...pagePadding, paddingTop: top ? 0 : spacing.lg }}
         renderItem={({ item, index }) => (
           <View style={slice}>
-            <View style={index === 0 && !header && styles.withoutTopDivider}>{renderItem(item, index)}</View>
+            <View style={index === 0 && !header && styles.withoutTopDivider}>
+              {renderItem(item, index)}
+            </View>
           </View>
         )}
         ListHeaderComponent={
@@ -114,6 +123,16 @@ const styles = StyleSheet.create({
   withoutTopDivider: { marginTop: -1 },
   top: { padding: spacing.lg, paddingBottom: spacing.md },
   slice: { borderLeftWidth: 1, borderRightWidth: 1, overflow: 'hidden' },
-  topSlice: { minHeight: radius.card, borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  bottomSlice: { height: radius.card, borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  topSlice: {
+    minHeight: radius.card,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  bottomSlice: {
+    height: radius.card,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
 });

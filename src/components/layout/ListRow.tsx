@@ -26,7 +26,8 @@ export interface ListRowProps {
 
 /** A row of a flush card or a list, with a divider above it. */
 export function ListRow(props: ListRowProps): ReactElement {
-  const { title, subtitle, leading, trailing, action, onPress, hasChevron, isSelected, tone } = props;
+  const { title, subtitle, leading, trailing, action, onPress, hasChevron, isSelected, tone } =
+    props;
   const { colors, tones } = useTheme();
   const fillTone = isSelected ? 'indigo' : tone;
   const contentStyle = [styles.content, action ? styles.beforeAction : null];
@@ -44,7 +45,13 @@ export function ListRow(props: ListRowProps): ReactElement {
     </>
   );
   return (
-    <View style={[styles.row, { borderColor: colors.divider }, fillTone && { backgroundColor: tones[fillTone].fill }]}>
+    <View
+      style={[
+        styles.row,
+        { borderColor: colors.divider },
+        fillTone && { backgroundColor: tones[fillTone].fill },
+      ]}
+    >
       {onPress ? (
         <Touchable onPress={() => onPress()} style={contentStyle}>
           {content}

@@ -24,14 +24,28 @@ interface PageLayoutProps {
 }
 
 /** A scrolling page of cards, for details, reports and forms. */
-export function PageLayout({ top, leadingSide, side, footer, isForm, children }: PageLayoutProps): ReactElement {
+export function PageLayout({
+  top,
+  leadingSide,
+  side,
+  footer,
+  isForm,
+  children,
+}: PageLayoutProps): ReactElement {
   const isWide = useIsWide();
   const pagePadding = usePagePadding(Boolean(footer));
   const hasSideColumn = isWide && Boolean(leadingSide || side);
   return (
     <>
-      {top ? <Stack gap="md" style={[pagePadding, styles.top]}>{top}</Stack> : null}
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, pagePadding, top ? styles.belowTop : null]}>
+      {top ? (
+        <Stack gap="md" style={[pagePadding, styles.top]}>
+          {top}
+        </Stack>
+      ) : null}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, pagePadding, top ? styles.belowTop : null]}
+      >
         <Row gap="lg" align="stretch" style={[styles.content, isForm && styles.form]}>
           <Stack isFlexible gap={isWide ? 'lg' : 'md'}>
             {!hasSideColumn && leadingSide}

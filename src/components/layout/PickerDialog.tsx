@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { filterBySearch } from '@/domain/search';
 import { spacing } from '@/theme/tokens';
 
+import { Dialog } from './Dialog';
 import { SearchField } from '../controls/TextField';
 import { EmptyState } from '../feedback/EmptyState';
-import { Dialog } from './Dialog';
 
 const MAX_VISIBLE_ROWS = 7;
 const MIN_VISIBLE_ROWS = 3;
@@ -32,11 +32,16 @@ export function PickerDialog<Item>(props: PickerDialogProps<Item>): ReactElement
   const [query, setQuery] = useState('');
   // The size is fixed on opening, so that rows do not move under a finger as items leave.
   const [initialCount] = useState(items.length);
-  const matches = useMemo(() => filterBySearch(items, query, getSearchText), [items, query, getSearchText]);
+  const matches = useMemo(
+    () => filterBySearch(items, query, getSearchText),
+    [items, query, getSearchText],
+  );
   const rowCount = Math.min(MAX_VISIBLE_ROWS, initialCount || MIN_VISIBLE_ROWS);
   return (
     <Dialog title={title} onClose={onClose} footer={footer} isFlush>
-      {initialCount > MAX_VISIBLE_ROWS && <SearchField value={query} onChange={setQuery} style={styles.search} />}
+      {initialCount > MAX_VISIBLE_ROWS && (
+        <SearchField value={query} onChange={setQuery} style={styles.search} />
+      )}
       <View style={{ height: rowCount * ROW_HEIGHT, flexShrink: 1 }}>
         <FlashList
           data={matches}

@@ -8,12 +8,12 @@ import { SECTION_APPEARANCES } from '@/theme/icons';
 import { spacing } from '@/theme/tokens';
 import { useIsWide, useTheme } from '@/theme/useTheme';
 
+import { AccountButton } from './AccountButton';
+import { Row } from './Stack';
 import { IconButton } from '../controls/Button';
 import { Text } from '../controls/Text';
 import { OfflineStrip } from '../feedback/OfflineStrip';
 import { SyncPill } from '../feedback/SyncPill';
-import { AccountButton } from './AccountButton';
-import { Row } from './Stack';
 
 interface ScreenProps {
   title: string;
@@ -33,19 +33,40 @@ export function Screen({ title, subtitle, actions, onBack, children }: ScreenPro
   const isWide = useIsWide();
   const navigation = useNavigation();
   const route = useRoute();
-  const depth = useNavigationState((state) => state?.routes.findIndex(({ key }) => key === route.key) ?? 0);
+  const depth = useNavigationState(
+    (state) => state?.routes.findIndex(({ key }) => key === route.key) ?? 0,
+  );
   const isOnRail = isWide && depth === 1 && route.name in SECTION_APPEARANCES;
   const hasBack = onBack !== undefined || (depth > 0 && !isOnRail);
   const sideInsets = { paddingLeft: isWide ? 0 : insets.left, paddingRight: insets.right };
   return (
     <View style={[styles.screen, { backgroundColor: colors.page }]}>
-      <View style={[styles.header, sideInsets, { paddingTop: insets.top, backgroundColor: colors.card, borderColor: colors.divider }]}>
-        <Row gap="sm" style={[styles.headerRow, { paddingHorizontal: isWide ? spacing.xl : spacing.lg }]}>
+      <View
+        style={[
+          styles.header,
+          sideInsets,
+          { paddingTop: insets.top, backgroundColor: colors.card, borderColor: colors.divider },
+        ]}
+      >
+        <Row
+          gap="sm"
+          style={[styles.headerRow, { paddingHorizontal: isWide ? spacing.xl : spacing.lg }]}
+        >
           {hasBack && (
-            <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack ?? navigation.goBack} style={styles.back} />
+            <IconButton
+              icon="arrow-left"
+              label={t('common.back')}
+              onPress={onBack ?? navigation.goBack}
+              style={styles.back}
+            />
           )}
           <View style={styles.screen}>
-            <Text variant="title" role="heading" numberOfLines={1} style={!isWide && styles.narrowTitle}>
+            <Text
+              variant="title"
+              role="heading"
+              numberOfLines={1}
+              style={!isWide && styles.narrowTitle}
+            >
               {title}
             </Text>
             {subtitle ? (

@@ -12,7 +12,9 @@ interface StackProps extends ViewProps {
 /** Children one below another. */
 export function Stack({ gap = 'lg', isFlexible, style, ...props }: StackProps): ReactElement {
   const gapSize = gap === 'none' ? 0 : spacing[gap];
-  return <View style={[{ gap: gapSize }, isFlexible && { flex: 1, minWidth: 0 }, style]} {...props} />;
+  return (
+    <View style={[{ gap: gapSize }, isFlexible && { flex: 1, minWidth: 0 }, style]} {...props} />
+  );
 }
 
 interface RowProps extends StackProps {
@@ -21,7 +23,19 @@ interface RowProps extends StackProps {
 }
 
 /** Children side by side. */
-export function Row({ gap = 'md', align = 'center', isWrapping, style, ...props }: RowProps): ReactElement {
+export function Row({
+  gap = 'md',
+  align = 'center',
+  isWrapping,
+  style,
+  ...props
+}: RowProps): ReactElement {
   const flexWrap = isWrapping ? 'wrap' : 'nowrap';
-  return <Stack gap={gap} style={[{ flexDirection: 'row', alignItems: align, flexWrap }, style]} {...props} />;
+  return (
+    <Stack
+      gap={gap}
+      style={[{ flexDirection: 'row', alignItems: align, flexWrap }, style]}
+      {...props}
+    />
+  );
 }

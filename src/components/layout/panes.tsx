@@ -26,14 +26,26 @@ export function PinnedFooter({ children }: { children: ReactNode }): ReactElemen
   const { colors } = useTheme();
   const paddingBottom = Math.max(spacing.md, useSafeAreaInsets().bottom);
   return (
-    <Stack gap="sm" style={[styles.pinnedFooter, { paddingBottom, backgroundColor: colors.card, borderColor: colors.divider }]}>
+    <Stack
+      gap="sm"
+      style={[
+        styles.pinnedFooter,
+        { paddingBottom, backgroundColor: colors.card, borderColor: colors.divider },
+      ]}
+    >
       {children}
     </Stack>
   );
 }
 
 /** The form on the right of a tablet screen, with its main action at the bottom. */
-export function FormPane({ children, footer }: { children: ReactNode; footer?: ReactNode }): ReactElement {
+export function FormPane({
+  children,
+  footer,
+}: {
+  children: ReactNode;
+  footer?: ReactNode;
+}): ReactElement {
   return (
     <Card isFlush style={styles.formPane}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.formContent}>

@@ -15,7 +15,13 @@ export function PackStatusChip({ status }: { status: PackStatus }): ReactElement
 }
 
 /** A barcode in groups of four, followed by `details`. It goes inside a `Text`. */
-export function BarcodeLine({ barcode, details }: { barcode: string; details?: string }): ReactElement {
+export function BarcodeLine({
+  barcode,
+  details,
+}: {
+  barcode: string;
+  details?: string;
+}): ReactElement {
   return (
     <>
       <Text variant="code">{formatBarcode(barcode)}</Text>

@@ -5,13 +5,13 @@ import type { PackRead } from '@/generated/api';
 import { useDepartmentName } from '@/state/workingSet';
 import { useIsWide } from '@/theme/useTheme';
 
+import { PackRow } from './PackRow';
 import { Button, IconButton } from '../controls/Button';
 import { Chip } from '../controls/Chip';
 import { Icon } from '../controls/Icon';
 import { CardHeader } from '../layout/Card';
 import { PickerDialog } from '../layout/PickerDialog';
 import type { PackList } from '../scanning/usePackList';
-import { PackRow } from './PackRow';
 
 interface ScannedPackRowProps {
   list: PackList;
@@ -21,10 +21,19 @@ interface ScannedPackRowProps {
   warning?: string;
 }
 
-export function ScannedPackRow({ list, pack, details, warning }: ScannedPackRowProps): ReactElement {
+export function ScannedPackRow({
+  list,
+  pack,
+  details,
+  warning,
+}: ScannedPackRowProps): ReactElement {
   const { t } = useTranslation();
   const problem = list.findProblem(pack);
-  const acceptedIcon = warning ? <Icon name="alert" tone="amber" /> : <Icon name="check-circle" tone="green" />;
+  const acceptedIcon = warning ? (
+    <Icon name="alert" tone="amber" />
+  ) : (
+    <Icon name="check-circle" tone="green" />
+  );
   return (
     <PackRow
       pack={pack}
@@ -32,7 +41,12 @@ export function ScannedPackRow({ list, pack, details, warning }: ScannedPackRowP
       tone={problem ? 'red' : warning ? 'amber' : undefined}
       leading={problem ? <Icon name="close-octagon" tone="red" /> : acceptedIcon}
       action={
-        <IconButton icon="close" color="muted" label={t('common.remove', { name: pack.name })} onPress={() => list.removePack(pack)} />
+        <IconButton
+          icon="close"
+          color="muted"
+          label={t('common.remove', { name: pack.name })}
+          onPress={() => list.removePack(pack)}
+        />
       }
     />
   );
@@ -60,18 +74,31 @@ export function ScannedPacksHeader(props: ScannedPacksHeaderProps): ReactElement
     <>
       <CardHeader
         title={title}
-        badge={<Chip tone="indigo" label={countLabel ?? t('common.packCount', { count: list.packs.length })} />}
+        badge={
+          <Chip
+            tone="indigo"
+            label={countLabel ?? t('common.packCount', { count: list.packs.length })}
+          />
+        }
         action={
-          <Button variant="link" label={t(isWide ? 'scan.pickWaiting' : 'scan.pickWaitingShort')} onPress={() => setIsPicking(true)} />
+          <Button
+            variant="link"
+            label={t(isWide ? 'scan.pickWaiting' : 'scan.pickWaitingShort')}
+            onPress={() => setIsPicking(true)}
+          />
         }
       />
       {isPicking && (
         <PickerDialog
           title={t('scan.waitingTitle')}
           emptyTitle={t('scan.noneWaiting')}
-          items={(listWorklist?.() ?? list.waitingPacks).filter((pack) => !list.findRefusal?.(pack))}
+          items={(listWorklist?.() ?? list.waitingPacks).filter(
+            (pack) => !list.findRefusal?.(pack),
+          )}
           getKey={(pack) => pack.id}
-          getSearchText={(pack) => `${pack.name} ${pack.barcode} ${getDepartmentName(pack.deptId ?? pack.ownerDeptId)}`}
+          getSearchText={(pack) =>
+            `${pack.name} ${pack.barcode} ${getDepartmentName(pack.deptId ?? pack.ownerDeptId)}`
+          }
           onClose={closePicker}
           footer={<Button variant="primary" label={t('common.done')} onPress={closePicker} />}
           renderItem={(pack) => (

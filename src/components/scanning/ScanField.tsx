@@ -7,13 +7,13 @@ import { useDevice } from '@/device/DeviceContext';
 import { radius, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
+import { CameraDebouncer } from './scanInput';
+import { useScanInput } from './useScanInput';
 import { BareInput } from '../controls/BareInput';
 import { IconButton } from '../controls/Button';
 import { Icon } from '../controls/Icon';
 import { Banner, type BannerProps } from '../feedback/Banner';
 import { Stack } from '../layout/Stack';
-import { CameraDebouncer } from './scanInput';
-import { useScanInput } from './useScanInput';
 
 interface ScanFieldProps {
   placeholder?: string;
@@ -26,7 +26,12 @@ interface ScanFieldProps {
 }
 
 /** Takes codes from a hardware scanner, the camera or the keyboard, and keeps the screen on. */
-export function ScanField({ placeholder, onScan, feedback, acceptsText }: ScanFieldProps): ReactElement {
+export function ScanField({
+  placeholder,
+  onScan,
+  feedback,
+  acceptsText,
+}: ScanFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const device = useDevice();
@@ -36,7 +41,10 @@ export function ScanField({ placeholder, onScan, feedback, acceptsText }: ScanFi
   const [debouncer] = useState(() => new CameraDebouncer());
   const isCameraOpen = cameraState === 'open';
 
-  useEffect(() => (isScreenFocused ? device.keepScreenAwake() : undefined), [device, isScreenFocused]);
+  useEffect(
+    () => (isScreenFocused ? device.keepScreenAwake() : undefined),
+    [device, isScreenFocused],
+  );
 
   async function toggleCamera(): Promise<void> {
     if (isCameraOpen) return setCameraState('closed');
@@ -45,7 +53,15 @@ export function ScanField({ placeholder, onScan, feedback, acceptsText }: ScanFi
 
   return (
     <Stack gap="md">
-      <View style={[styles.field, { backgroundColor: colors.card, borderColor: hasFocus ? colors.selection : colors.border }]}>
+      <View
+        style={[
+          styles.field,
+          {
+            backgroundColor: colors.card,
+            borderColor: hasFocus ? colors.selection : colors.border,
+          },
+        ]}
+      >
         <Icon name="barcode-scan" size={26} color="selection" />
         <BareInput
           aria-label={t('scan.field')}
@@ -58,7 +74,11 @@ export function ScanField({ placeholder, onScan, feedback, acceptsText }: ScanFi
           style={styles.input}
           {...inputProps}
         />
-        <IconButton icon={isTyping ? 'keyboard-off-outline' : 'keyboard-outline'} label={t('scan.typeCode')} onPress={toggleTyping} />
+        <IconButton
+          icon={isTyping ? 'keyboard-off-outline' : 'keyboard-outline'}
+          label={t('scan.typeCode')}
+          onPress={toggleTyping}
+        />
         <IconButton
           icon={isCameraOpen ? 'camera-off-outline' : 'camera-outline'}
           label={t(isCameraOpen ? 'scan.closeCamera' : 'scan.useCamera')}

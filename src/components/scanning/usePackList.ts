@@ -44,7 +44,10 @@ export function usePackList(options: PackListOptions): PackList {
   const draft = useDraft(`${station}Barcodes`, NO_BARCODES);
   const { byBarcode } = usePacks();
   const acceptablePacks = useWaitingPacks(station);
-  const packs = useMemo(() => draft.value.flatMap((barcode) => byBarcode.get(barcode) ?? []), [draft.value, byBarcode]);
+  const packs = useMemo(
+    () => draft.value.flatMap((barcode) => byBarcode.get(barcode) ?? []),
+    [draft.value, byBarcode],
+  );
   const waitingPacks = useMemo(() => {
     const listedBarcodes = new Set(draft.value);
     return acceptablePacks.filter((pack) => !listedBarcodes.has(pack.barcode));
@@ -58,7 +61,11 @@ export function usePackList(options: PackListOptions): PackList {
 
   function scanCode(code: string): void {
     const result = scanner.checkCode(station, code);
-    if (result.pack && result.problem !== 'old_label' && draft.getValue().includes(result.pack.barcode)) {
+    if (
+      result.pack &&
+      result.problem !== 'old_label' &&
+      draft.getValue().includes(result.pack.barcode)
+    ) {
       const message = scanner.describePack(result.pack);
       return scanner.showFeedback('duplicate', { title: t('scan.duplicate'), message });
     }
@@ -73,7 +80,9 @@ export function usePackList(options: PackListOptions): PackList {
     addPacks([pack]);
     scanner.showFeedback(
       'accepted',
-      warning ? { tone: 'amber', icon: 'alert-outline', ...warning } : { title: t('scan.accepted', { name: pack.name }) },
+      warning
+        ? { tone: 'amber', icon: 'alert-outline', ...warning }
+        : { title: t('scan.accepted', { name: pack.name }) },
     );
   }
 

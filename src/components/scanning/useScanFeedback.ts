@@ -51,8 +51,12 @@ export function useScanFeedback(): ScanFeedback {
     }
     const status = t(`terms.packStatus.${pack.status}`).toLowerCase();
     const date = pack.expiresAt ? formatter.formatDate(pack.expiresAt) : '';
-    const hint = problem === 'state' ? t(`scan.nextStep.${pack.status}`) : t(`scan.hint.${problem}`, { date });
-    return { title: t(`scan.refusal.${problem}`, { status }), message: describePack({ ...pack, barcode }, hint) };
+    const hint =
+      problem === 'state' ? t(`scan.nextStep.${pack.status}`) : t(`scan.hint.${problem}`, { date });
+    return {
+      title: t(`scan.refusal.${problem}`, { status }),
+      message: describePack({ ...pack, barcode }, hint),
+    };
   }
 
   return {

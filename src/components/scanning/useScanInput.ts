@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
+import { KeystrokeBuffer } from './scanInput';
 import type { BareInputProps } from '../controls/BareInput';
 import { useFocusClaimCount } from '../controls/focusClaims';
-import { KeystrokeBuffer } from './scanInput';
 
 /** Lets a tap on another field land before the scan field takes the focus back. */
 const REFOCUS_DELAY_MS = 120;

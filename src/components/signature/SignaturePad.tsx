@@ -26,7 +26,12 @@ export interface SignaturePadProps {
   canvasRef: Ref<View>;
 }
 
-export function SignaturePad({ value, onChange, error, canvasRef }: SignaturePadProps): ReactElement {
+export function SignaturePad({
+  value,
+  onChange,
+  error,
+  canvasRef,
+}: SignaturePadProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [width, setWidth] = useState(CANVAS_WIDTH);
@@ -46,7 +51,12 @@ export function SignaturePad({ value, onChange, error, canvasRef }: SignaturePad
   }
 
   // With no minimum distance the gesture wins over the scroll view around it.
-  const gesture = Gesture.Pan().runOnJS(true).minDistance(0).onBegin(addPoint).onUpdate(addPoint).onFinalize(finishStroke);
+  const gesture = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(0)
+    .onBegin(addPoint)
+    .onUpdate(addPoint)
+    .onFinalize(finishStroke);
 
   return (
     <Field label={t('common.signature')} error={error}>
@@ -61,8 +71,22 @@ export function SignaturePad({ value, onChange, error, canvasRef }: SignaturePad
             style={styles.canvas}
           >
             <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS_WIDTH} ${CANVAS_HEIGHT}`}>
-              <Line x1={16} x2={CANVAS_WIDTH - 16} y1={BASELINE_Y} y2={BASELINE_Y} stroke={fixedColors.guideline} strokeDasharray="4 4" />
-              <Path d={[...value, currentStroke].join('')} fill="none" stroke={fixedColors.ink} strokeWidth={2.2} strokeLinecap="round" strokeLinejoin="round" />
+              <Line
+                x1={16}
+                x2={CANVAS_WIDTH - 16}
+                y1={BASELINE_Y}
+                y2={BASELINE_Y}
+                stroke={fixedColors.guideline}
+                strokeDasharray="4 4"
+              />
+              <Path
+                d={[...value, currentStroke].join('')}
+                fill="none"
+                stroke={fixedColors.ink}
+                strokeWidth={2.2}
+                strokeLinecap="round"
+                strokeLinejoin="round"
+              />
             </Svg>
           </View>
         </GestureDetector>
@@ -73,7 +97,12 @@ export function SignaturePad({ value, onChange, error, canvasRef }: SignaturePad
         )}
       </View>
       {value.length > 0 && (
-        <Button variant="link" label={t('common.clear')} onPress={() => onChange([])} style={styles.clear} />
+        <Button
+          variant="link"
+          label={t('common.clear')}
+          onPress={() => onChange([])}
+          style={styles.clear}
+        />
       )}
     </Field>
   );
@@ -82,6 +111,13 @@ export function SignaturePad({ value, onChange, error, canvasRef }: SignaturePad
 const styles = StyleSheet.create({
   frame: { maxWidth: 480, borderWidth: 1, borderRadius: radius.control, overflow: 'hidden' },
   canvas: { aspectRatio: CANVAS_WIDTH / CANVAS_HEIGHT, backgroundColor: fixedColors.white },
-  prompt: { position: 'absolute', left: 0, right: 0, bottom: 4, color: lightColors.muted, pointerEvents: 'none' },
+  prompt: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 4,
+    color: lightColors.muted,
+    pointerEvents: 'none',
+  },
   clear: { position: 'absolute', top: -14, right: 0 },
 });

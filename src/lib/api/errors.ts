@@ -23,12 +23,18 @@ export class AppError extends Error {
 
 export function toAppError(error: unknown): AppError {
   if (error instanceof AppError) return error;
-  if (!isAxiosError<Partial<ErrorBody> | null>(error)) return new AppError('unknown', String(error));
+  if (!isAxiosError<Partial<ErrorBody> | null>(error))
+    return new AppError('unknown', String(error));
   if (!error.response) return new AppError('unreachable', error.message);
   const { status, data } = error.response;
   // A proxy in front of the server answers in a format of its own.
   const fallbackCode = status === 413 ? 'body_too_large' : 'server_error';
-  return new AppError(data?.code ?? fallbackCode, data?.detail ?? error.message, status, data ?? {});
+  return new AppError(
+    data?.code ?? fallbackCode,
+    data?.detail ?? error.message,
+    status,
+    data ?? {},
+  );
 }
 
 export function describeErrorCode(code: string): string {

@@ -41,12 +41,28 @@ export function Notices({ counts }: { counts: StationCounts }): ReactElement {
           action={canManageQuality ? linkTo('Quality') : undefined}
         />
       )}
-      {reviewCount > 0 && <Banner tone="amber" title={t('home.needsReview', { count: reviewCount })} action={linkTo('Sync')} />}
+      {reviewCount > 0 && (
+        <Banner
+          tone="amber"
+          title={t('home.needsReview', { count: reviewCount })}
+          action={linkTo('Sync')}
+        />
+      )}
       {canSterilize && finishedLoads.length > 0 && (
-        <Banner tone="blue" icon="heat-wave" title={t('home.awaitingRelease', { count: finishedLoads.length })} action={linkTo('Sterilize')} />
+        <Banner
+          tone="blue"
+          icon="heat-wave"
+          title={t('home.awaitingRelease', { count: finishedLoads.length })}
+          action={linkTo('Sterilize')}
+        />
       )}
       {canDispatch && counts.nearExpiry > 0 && (
-        <Banner tone="amber" icon="clock-alert-outline" title={t('home.nearExpiry', { count: counts.nearExpiry, days: NEAR_EXPIRY_DAYS })} action={linkTo('Stock')} />
+        <Banner
+          tone="amber"
+          icon="clock-alert-outline"
+          title={t('home.nearExpiry', { count: counts.nearExpiry, days: NEAR_EXPIRY_DAYS })}
+          action={linkTo('Stock')}
+        />
       )}
     </>
   );

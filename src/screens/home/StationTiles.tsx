@@ -44,8 +44,12 @@ export function StationTiles({ counts }: { counts: StationCounts }): ReactElemen
   const { tones } = useTheme();
   const { user } = useSession();
   const isZoned = useWindowDimensions().width >= ZONED_LAYOUT_MIN_WIDTH;
-  const stations = STATION_NAMES.filter((station) => hasPermission(user, SECTION_PERMISSIONS[station]));
-  const renderTile = (station: StationName) => <StationTile key={station} station={station} count={counts[station]} />;
+  const stations = STATION_NAMES.filter((station) =>
+    hasPermission(user, SECTION_PERMISSIONS[station]),
+  );
+  const renderTile = (station: StationName) => (
+    <StationTile key={station} station={station} count={counts[station]} />
+  );
   if (stations.length === 0) return null;
   if (!isZoned) {
     return (
@@ -61,15 +65,21 @@ export function StationTiles({ counts }: { counts: StationCounts }): ReactElemen
   return (
     <Row align="stretch">
       {ZONE_TONES.map((tone) => {
-        const zoneStations = stations.filter((station) => SECTION_APPEARANCES[station].tone === tone);
+        const zoneStations = stations.filter(
+          (station) => SECTION_APPEARANCES[station].tone === tone,
+        );
         if (zoneStations.length === 0) return null;
         const flexBasis = (zoneStations.length - 1) * spacing.md;
         return (
           <Stack key={tone} gap="sm" style={{ flexGrow: zoneStations.length, flexBasis }}>
             <View style={[styles.zone, { borderColor: tones[tone].border }]}>
-              <Text variant="overline" numberOfLines={1}>{t(`home.zone.${tone}`)}</Text>
+              <Text variant="overline" numberOfLines={1}>
+                {t(`home.zone.${tone}`)}
+              </Text>
             </View>
-            <Row align="stretch" style={styles.zoneTiles}>{zoneStations.map(renderTile)}</Row>
+            <Row align="stretch" style={styles.zoneTiles}>
+              {zoneStations.map(renderTile)}
+            </Row>
           </Stack>
         );
       })}

@@ -15,7 +15,15 @@ import type { Tone } from '@/theme/colors';
 import { SECTION_APPEARANCES } from '@/theme/icons';
 import { spacing } from '@/theme/tokens';
 
-const TOOL_NAMES = ['ReportUse', 'Trace', 'Quality', 'Equipment', 'Environment', 'Costs', 'Admin'] as const;
+const TOOL_NAMES = [
+  'ReportUse',
+  'Trace',
+  'Quality',
+  'Equipment',
+  'Environment',
+  'Costs',
+  'Admin',
+] as const;
 
 type ToolName = (typeof TOOL_NAMES)[number];
 
@@ -32,7 +40,9 @@ function useToolSummaries(): Record<ToolName, ToolSummary> {
   return {
     ReportUse: { text: t('home.reportUse') },
     Trace: { text: t(canTracePatients ? 'home.traceByPatient' : 'home.traceByPack') },
-    Quality: { text: issueCount ? t('home.openIssues', { count: issueCount }) : t('home.noOpenIssues') },
+    Quality: {
+      text: issueCount ? t('home.openIssues', { count: issueCount }) : t('home.noOpenIssues'),
+    },
     Equipment: { text: t('home.equipment') },
     Environment: { text: t('home.environment') },
     Costs: { text: t('home.costs') },
@@ -49,12 +59,19 @@ export function ToolTiles(): ReactElement {
   return (
     <Row align="stretch" isWrapping>
       {TOOL_NAMES.filter((tool) => hasPermission(user, SECTION_PERMISSIONS[tool])).map((tool) => (
-        <Touchable key={tool} onPress={() => navigation.navigate(tool)} style={[cardStyle, styles.tile, tool === 'ReportUse' && styles.fullWidth]}>
+        <Touchable
+          key={tool}
+          onPress={() => navigation.navigate(tool)}
+          style={[cardStyle, styles.tile, tool === 'ReportUse' && styles.fullWidth]}
+        >
           <Row gap="sm" isWrapping>
             <IconTile {...SECTION_APPEARANCES[tool]} size={40} />
             <Text variant="bodyStrong">{t(`terms.section.${tool}`)}</Text>
           </Row>
-          <Text variant={summaries[tool].tone ? 'smallStrong' : 'small'} tone={summaries[tool].tone}>
+          <Text
+            variant={summaries[tool].tone ? 'smallStrong' : 'small'}
+            tone={summaries[tool].tone}
+          >
             {summaries[tool].text}
           </Text>
         </Touchable>
@@ -64,6 +81,12 @@ export function ToolTiles(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '40%', gap: spacing.sm, padding: spacing.lg, paddingRight: spacing.sm },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    gap: spacing.sm,
+    padding: spacing.lg,
+    paddingRight: spacing.sm,
+  },
   fullWidth: { flexBasis: '100%' },
 });

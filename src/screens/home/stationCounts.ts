@@ -16,7 +16,16 @@ const STATIONS: Record<StationName, Station> = {
 };
 
 export function countWaitingPacks(packs: PackIndex, now: number): StationCounts {
-  const counts = { Collect: 0, Count: 0, Wash: 0, Pack: 0, Sterilize: 0, Dispatch: 0, nearExpiry: 0, recalled: 0 };
+  const counts = {
+    Collect: 0,
+    Count: 0,
+    Wash: 0,
+    Pack: 0,
+    Sterilize: 0,
+    Dispatch: 0,
+    nearExpiry: 0,
+    recalled: 0,
+  };
   for (const pack of packs.byBarcode.values()) {
     // Collect accepts a dispatched pack, but until it is used it is not waiting to be fetched.
     if (pack.status === 'dispatched') continue;

@@ -20,18 +20,29 @@ function BrandPanel(): ReactElement {
     <Stack gap="xxl" style={[styles.brandPanel, { backgroundColor: colors.rail }]}>
       <Row>
         <Logo size={44} />
-        <Text variant="title" color="onStrip">{t('common.appName')}</Text>
+        <Text variant="title" color="onStrip">
+          {t('common.appName')}
+        </Text>
       </Row>
       <Stack gap="md">
-        <Text variant="figure" color="onStrip">{t('signIn.tagline')}</Text>
+        <Text variant="figure" color="onStrip">
+          {t('signIn.tagline')}
+        </Text>
         <Text color="railText">{t('signIn.description')}</Text>
       </Stack>
       <Row gap="xs" align="flex-start">
         {FLOW_STEPS.map((step) => (
           <Stack key={step} gap="sm" isFlexible>
-            <Stack style={[styles.stepBar, { backgroundColor: tones[SECTION_APPEARANCES[step].tone].solid }]} />
+            <Stack
+              style={[
+                styles.stepBar,
+                { backgroundColor: tones[SECTION_APPEARANCES[step].tone].solid },
+              ]}
+            />
             <Icon name={SECTION_APPEARANCES[step].icon} color="railText" />
-            <Text variant="caption" color="railText">{t(`terms.section.${step}`)}</Text>
+            <Text variant="caption" color="railText">
+              {t(`terms.section.${step}`)}
+            </Text>
           </Stack>
         ))}
       </Row>
@@ -40,7 +51,13 @@ function BrandPanel(): ReactElement {
 }
 
 /** The frame of the screens that come before a session. */
-export function SignInFrame({ title, children }: { title: string; children: ReactNode }): ReactElement {
+export function SignInFrame({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isWide = useIsWide();
@@ -56,7 +73,9 @@ export function SignInFrame({ title, children }: { title: string; children: Reac
                 <Text variant="title">{t('common.appName')}</Text>
               </Row>
             )}
-            <Text variant={isWide ? 'figure' : 'heading'} role="heading">{title}</Text>
+            <Text variant={isWide ? 'figure' : 'heading'} role="heading">
+              {title}
+            </Text>
             {children}
           </Stack>
         </ScrollView>

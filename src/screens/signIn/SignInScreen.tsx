@@ -34,7 +34,9 @@ export function SignInScreen({ defaultServerUrl = '', renderFooter }: SignInOpti
 
   const submitForm = handleSubmit(async ({ serverUrl, ...credentials }: SignInValues) => {
     try {
-      await manager.signIn(serverUrl, (api, deviceId) => api.post('/auth/login', { body: { ...credentials, deviceId } }));
+      await manager.signIn(serverUrl, (api, deviceId) =>
+        api.post('/auth/login', { body: { ...credentials, deviceId } }),
+      );
     } catch (error) {
       const isWrongServer = [404, 405].includes(toAppError(error).status ?? 0);
       setError('root', { message: isWrongServer ? t('signIn.notTraymark') : describeError(error) });
@@ -51,18 +53,54 @@ export function SignInScreen({ defaultServerUrl = '', renderFooter }: SignInOpti
     <SignInFrame title={t('signIn.title')}>
       {hasExpired && <Banner tone="amber" message={t('signIn.sessionEnded')} />}
       {isEditingServer && (
-        <FormTextField control={control} name="serverUrl" label={t('signIn.serverAddress')} hint={t('signIn.serverAddressHint')} placeholder="https://" inputMode="url" autoCapitalize="none" autoCorrect={false} />
+        <FormTextField
+          control={control}
+          name="serverUrl"
+          label={t('signIn.serverAddress')}
+          hint={t('signIn.serverAddressHint')}
+          placeholder="https://"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
       )}
-      <FormTextField control={control} name="email" label={t('signIn.email')} inputMode="email" autoComplete="email" autoCapitalize="none" autoCorrect={false} />
-      <FormTextField control={control} name="password" label={t('signIn.password')} secureTextEntry autoComplete="current-password" autoCapitalize="none" returnKeyType="go" onSubmitEditing={() => submitForm()} />
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('signIn.email')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        label={t('signIn.password')}
+        secureTextEntry
+        autoComplete="current-password"
+        autoCapitalize="none"
+        returnKeyType="go"
+        onSubmitEditing={() => submitForm()}
+      />
       {formState.errors.root && <Banner tone="red" message={formState.errors.root.message} />}
-      <Button variant="primary" isLarge label={t('signIn.submit')} isBusy={formState.isSubmitting} onPress={submitForm} />
+      <Button
+        variant="primary"
+        isLarge
+        label={t('signIn.submit')}
+        isBusy={formState.isSubmitting}
+        onPress={submitForm}
+      />
       {!isEditingServer && (
         <Row>
           <Text variant="small" numberOfLines={1} style={{ flex: 1 }}>
             {knownServerUrl}
           </Text>
-          <Button variant="link" label={t('signIn.changeServer')} onPress={() => setIsEditingServer(true)} />
+          <Button
+            variant="link"
+            label={t('signIn.changeServer')}
+            onPress={() => setIsEditingServer(true)}
+          />
         </Row>
       )}
       {renderFooter?.(submitCredentials)}

@@ -17,7 +17,10 @@ export function FirstSyncScreen(): ReactElement {
   const { engine } = useSession();
   const manager = useSessionManager();
   const { isOffline } = useSyncSummary();
-  const { receivedCount, totalCount } = useStore(engine.workingSet.store, (state) => state.position);
+  const { receivedCount, totalCount } = useStore(
+    engine.workingSet.store,
+    (state) => state.position,
+  );
   const progress = { received: Math.min(receivedCount, totalCount), total: totalCount };
   return (
     <Stack isFlexible style={styles.screen}>
@@ -26,13 +29,19 @@ export function FirstSyncScreen(): ReactElement {
         {t('common.connection.firstSync')}
       </Text>
       <ProgressBar fraction={receivedCount / totalCount} style={styles.progress} />
-      {totalCount > 0 && <Text variant="small">{t('common.connection.firstSyncProgress', progress)}</Text>}
+      {totalCount > 0 && (
+        <Text variant="small">{t('common.connection.firstSyncProgress', progress)}</Text>
+      )}
       {isOffline && (
         <>
           <Text align="center">{t('common.connection.firstSyncPaused')}</Text>
           <Row>
             <Button label={t('common.connection.signOut')} onPress={() => manager.signOut()} />
-            <Button variant="primary" label={t('common.retry')} onPress={() => engine.requestSync()} />
+            <Button
+              variant="primary"
+              label={t('common.retry')}
+              onPress={() => engine.requestSync()}
+            />
           </Row>
         </>
       )}

@@ -54,7 +54,10 @@ export async function scanCode(page, code) {
 
 export async function selectOption(page, fieldLabel, optionLabel) {
   await page.getByRole('button', { name: `${fieldLabel}:` }).click();
-  await page.getByRole('dialog', { name: fieldLabel }).getByRole('button', { name: optionLabel }).click();
+  await page
+    .getByRole('dialog', { name: fieldLabel })
+    .getByRole('button', { name: optionLabel })
+    .click();
 }
 
 export async function chooseOption(page, groupLabel, optionLabel) {

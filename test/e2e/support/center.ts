@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { buildBarcode } from '@/domain/barcodes';
 import { createApiClient } from '@/lib/api/client';
 
-import { TRAYMARK_PATH } from '../../../dev/serverCommands';
+import { PYTHON_PATH } from '../../../dev/serverCommands';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -33,8 +33,19 @@ export class TestCenter {
     const center = new TestCenter();
     const email = buildEmail();
     await promisify(execFile)(
-      TRAYMARK_PATH,
-      ['create-center', '--name', 'General Hospital', '--admin-name', 'Li Wei', '--admin-email', email, ...extraArguments],
+      PYTHON_PATH,
+      [
+        '-m',
+        'traymark',
+        'create-center',
+        '--name',
+        'General Hospital',
+        '--admin-name',
+        'Li Wei',
+        '--admin-email',
+        email,
+        ...extraArguments,
+      ],
       { env: { ...process.env, ADMIN_PASSWORD: PASSWORD } },
     );
     const serverUrl = process.env.SERVER_URL;
@@ -47,7 +58,9 @@ export class TestCenter {
   /** Adds the department Emergency, the material Cotton (14 days) and the template Suture set. */
   async addCatalog() {
     this.department = await this.addDepartment({ name: 'Emergency' });
-    this.material = await this.api.post('/materials', { body: { name: 'Cotton', shelfLifeDays: 14 } });
+    this.material = await this.api.post('/materials', {
+      body: { name: 'Cotton', shelfLifeDays: 14 },
+    });
     this.template = await this.addTemplate();
   }
 
@@ -78,7 +91,9 @@ export class TestCenter {
   /** Resolves to a user who can sign in with `PASSWORD`. */
   async addUser(role, displayName = 'Wang Fang') {
     const email = buildEmail();
-    const { invitationCode } = await this.api.post('/users', { body: { email, displayName, role } });
+    const { invitationCode } = await this.api.post('/users', {
+      body: { email, displayName, role },
+    });
     const body = { email, code: invitationCode, password: PASSWORD };
     return this.api.post('/auth/set-password', { body });
   }
@@ -95,7 +110,9 @@ export class TestCenter {
 
   async sendEvents(events) {
     const stamp = { userId: this.admin.userId, at: new Date().toISOString() };
-    const body = { events: events.map((event) => ({ clientId: randomUUID(), ...stamp, ...event })) };
+    const body = {
+      events: events.map((event) => ({ clientId: randomUUID(), ...stamp, ...event })),
+    };
     const { results } = await this.api.post('/events', { body });
     const refusal = results.find((result) => result.outcome !== 'applied');
     if (refusal) throw new Error(`The server refused an event: ${refusal.detail}`);
@@ -104,7 +121,8 @@ export class TestCenter {
   /** Starts `count` cycles with an event of `type`, and resolves to their ids and barcodes. */
   async #startCycles(type, count, template, values) {
     const packs = [];
-    while (packs.length < count) packs.push({ id: randomUUID(), barcode: await this.createBarcode() });
+    while (packs.length < count)
+      packs.push({ id: randomUUID(), barcode: await this.createBarcode() });
     await this.sendEvents(
       packs.map(({ id, barcode }) => ({
         type,
@@ -135,7 +153,13 @@ export class TestCenter {
   }
 
   dispatchPacks(packs, department = this.department) {
-    const handover = { deptId: department.id, counterpartName: 'Sun Yi', signatureMediaId: randomUUID() };
-    return this.sendEvents(packs.map(({ barcode }) => ({ type: 'dispatched', barcode, ...handover })));
+    const handover = {
+      deptId: department.id,
+      counterpartName: 'Sun Yi',
+      signatureMediaId: randomUUID(),
+    };
+    return this.sendEvents(
+      packs.map(({ barcode }) => ({ type: 'dispatched', barcode, ...handover })),
+    );
   }
 }

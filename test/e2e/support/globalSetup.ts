@@ -9,7 +9,13 @@ import path from 'node:path';
 import { expect } from '@playwright/test';
 import sirv from 'sirv';
 
-import { DEFAULT_DATABASE_URL, prepareDatabase, PYTHON_PATH, ROOT_DIRECTORY, runCommand, TRAYMARK_PATH } from '../../../dev/serverCommands';
+import {
+  DEFAULT_DATABASE_URL,
+  prepareDatabase,
+  PYTHON_PATH,
+  ROOT_DIRECTORY,
+  runCommand,
+} from '../../../dev/serverCommands';
 
 async function listenOnFreePort(server) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -42,7 +48,7 @@ export default async function startServers() {
 
   mkdirSync(path.join(ROOT_DIRECTORY, 'test-results'), { recursive: true });
   const logFile = openSync(path.join(ROOT_DIRECTORY, 'test-results/server.log'), 'w');
-  const server = spawn(TRAYMARK_PATH, ['serve', '--port', String(serverPort)], {
+  const server = spawn(PYTHON_PATH, ['-m', 'traymark', 'serve', '--port', String(serverPort)], {
     stdio: ['ignore', logFile, logFile],
   });
   const serverExit = once(server, 'exit');
