@@ -15,6 +15,8 @@ export const SUTURE_ITEMS = [
   { name: 'Suture scissors', qty: 1 },
 ];
 
+const STEAM_PARAMS = { tempC: 134.5, holdMin: 4, pressureKPa: 210 };
+
 function buildEmail() {
   return `${randomUUID()}@example.com`;
 }
@@ -28,6 +30,7 @@ export class TestCenter {
   template;
   #deviceNumber;
   #recordCount = 0;
+  #cycleCount = 0;
 
   static async create(...extraArguments) {
     const center = new TestCenter();
@@ -150,6 +153,75 @@ export class TestCenter {
     const { userId } = this.admin;
     const packing = { materialId: this.material.id, packerId: userId, checkerId: userId };
     return this.#startCycles('packed', count, template, { ...packing, ...values });
+  }
+
+  /** Resolves to the first machine of `kind`, which it adds if the center has none. */
+  async findOrAddEquipment(kind) {
+    const { equipment } = await this.readWorkingSet();
+    return equipment.find((machine) => machine.kind === kind) ?? this.addEquipment(kind);
+  }
+
+  async getProgram(name) {
+    return (await this.readWorkingSet()).programs.find((program) => program.name === name);
+  }
+
+  recordMachineTest(machine, kind, isPass, values = {}) {
+    const test = { equipmentId: machine.id, kind, isPass, ...values };
+    return this.api.post('/machine-tests', { body: { clientId: randomUUID(), ...test } });
+  }
+
+  async #startLoad(packs, machine, programName, params = {}) {
+    const body = {
+      clientId: randomUUID(),
+      programId: (await this.getProgram(programName)).id,
+      equipmentId: machine.id,
+      cycleNo: ++this.#cycleCount,
+      packIds: packs.map((pack) => pack.id),
+      params,
+    };
+    return (await this.api.post('/loads', { body })).load;
+  }
+
+  async startWashLoad(packs, machine?) {
+    machine ??= await this.findOrAddEquipment('washer');
+    return this.#startLoad(packs, machine, 'Wash, instruments');
+  }
+
+  async startSterilizerLoad(packs, machine?) {
+    machine ??= await this.findOrAddEquipment('sterilizer');
+    await this.recordMachineTest(machine, 'vacuum', true);
+    return this.#startLoad(packs, machine, '134 °C pre-vacuum', STEAM_PARAMS);
+  }
+
+  /** Passes `load`, unless `values` fails it, and resolves to the changed load. */
+  async releaseLoad(load, values = {}) {
+    const results =
+      load.kind === 'wash'
+        ? { reachedParams: { a0: 3000 } }
+        : { reachedParams: STEAM_PARAMS, ciPass: true, earlyReleaseReason: 'Started late' };
+    const body = { clientId: randomUUID(), decision: 'pass', ...results, ...values };
+    const path = { load_id: load.id };
+    return (await this.api.post('/loads/{load_id}/release', { path, body })).load;
+  }
+
+  async washPacks(packs, releaseValues = {}) {
+    return this.releaseLoad(await this.startWashLoad(packs), releaseValues);
+  }
+
+  async sterilizePacks(packs, releaseValues = {}) {
+    return this.releaseLoad(await this.startSterilizerLoad(packs), releaseValues);
+  }
+
+  async addWashedPacks(count = 1, template = this.template) {
+    const packs = await this.addCountedPacks(count, template);
+    await this.washPacks(packs);
+    return packs;
+  }
+
+  async addSterilePacks(count = 1, template = this.template) {
+    const packs = await this.addPackedPacks(count, template);
+    await this.sterilizePacks(packs, template.isImplant ? { biPass: true, biLot: 'BI-2701' } : {});
+    return packs;
   }
 
   dispatchPacks(packs, department = this.department) {
