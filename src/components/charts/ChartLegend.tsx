@@ -19,7 +19,9 @@ export function ChartLegend({ entries }: { entries: readonly LegendEntry[] }): R
     <Row gap="lg" isWrapping style={styles.legend}>
       {entries.map(({ label, tone, isLine }) => (
         <Row key={label} gap="sm">
-          <View style={[styles.mark, isLine && styles.line, { backgroundColor: tones[tone].solid }]} />
+          <View
+            style={[styles.mark, isLine && styles.line, { backgroundColor: tones[tone].solid }]}
+          />
           <Text variant="small">{label}</Text>
         </Row>
       ))}
