@@ -1,19 +1,24 @@
 import hmac
+from threading import Lock
 
 from passlib.context import CryptContext
 
 from traymark.core.settings import get_settings
 
 password_context = CryptContext(schemes=["argon2"])
+# Each hash takes 64 MB, so a worker computes one at a time.
+hashing_lock = Lock()
 
 
 def hash_password(password: str) -> str:
-    return password_context.hash(password)
+    with hashing_lock:
+        return password_context.hash(password)
 
 
 def verify_password(password: str, password_hash: str | None) -> bool:
     """Take as long without `password_hash` as with one, so timing reveals no address."""
-    return password_context.verify(password, password_hash)
+    with hashing_lock:
+        return password_context.verify(password, password_hash)
 
 
 def compute_digest(text: str) -> str:
