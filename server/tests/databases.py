@@ -6,6 +6,7 @@ from contextlib import contextmanager
 from uuid import uuid4
 
 from sqlalchemy import URL, NullPool, create_engine, make_url, text
+from sqlalchemy.orm import Session
 
 DEFAULT_DATABASE_URL = "postgresql://postgres@127.0.0.1:5432/postgres"
 
@@ -34,3 +35,11 @@ def create_temporary_database() -> Iterator[str]:
         yield build_database_url(database_name)
     finally:
         execute_on_server(f"DROP DATABASE {database_name} WITH (FORCE)")
+
+
+@contextmanager
+def open_database_session(url: str) -> Iterator[Session]:
+    """Open a transaction on another database than this process's settings name."""
+    engine = create_engine(make_url(url).set(drivername="postgresql+psycopg"), poolclass=NullPool)
+    with Session(engine) as session, session.begin():
+        yield session

@@ -5,7 +5,7 @@ import socket
 import subprocess
 import sys
 import time
-from collections.abc import Callable, Mapping
+from collections.abc import Callable, Mapping, Sequence
 from contextlib import suppress
 from pathlib import Path
 from typing import Self
@@ -60,11 +60,12 @@ class ServerProcess:
     def __exit__(self, *_: object) -> None:
         self.kill()
 
-    def start(self) -> None:
+    def start(self, wrapper: Sequence[str] = ()) -> None:
+        """`wrapper` is a command that executes its remaining arguments."""
         options = ["--port", str(self.port), "--workers", str(self.worker_count)]
         with self.log_path.open("a") as log_file:
             self.process = subprocess.Popen(
-                [sys.executable, COMMAND_PATH, "serve", *options],
+                [*wrapper, sys.executable, COMMAND_PATH, "serve", *options],
                 env=self.environment,
                 stdout=subprocess.DEVNULL,
                 stderr=log_file,
