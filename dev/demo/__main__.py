@@ -5,6 +5,7 @@ from datetime import datetime
 from sqlalchemy import delete, func, select, text
 from sqlalchemy.orm import Session
 
+from dev.demo.costs import add_costs
 from dev.demo.current_shift import add_current_shift
 from dev.demo.environment import add_environment
 from dev.demo.equipment import add_equipment
@@ -31,6 +32,7 @@ def seed_database(session: Session, now: datetime) -> bool:
     add_history(hospital)
     add_current_shift(hospital)
     add_environment(hospital)
+    add_costs(hospital)
     # The mails are about the past, so none of them is sent.
     session.execute(delete(OutboxMail).filter_by(center_id=hospital.center.id))
     session.execute(text("ANALYZE"))
