@@ -14,9 +14,9 @@ import httpx
 from faults.cluster import Cluster
 from faults.connection import Connection
 from faults.devices import PASSWORD, Device
-from traymark.center_setup import NewCenter, add_center
 from tests.databases import open_database_session
 from tests.processes import ServerProcess, run_command
+from traymark.center_setup import NewCenter, add_center
 
 SCRIPT_TIMEOUT_SECONDS = 600
 
@@ -50,7 +50,9 @@ class Installation:
         for number in range(center_count):
             email = f"admin{number}@example.com"
             with open_database_session(self.database_url) as session:
-                add_center(session, NewCenter(name=email, admin_email=email, admin_password=PASSWORD))
+                add_center(
+                    session, NewCenter(name=email, admin_email=email, admin_password=PASSWORD)
+                )
             for index in range(devices_per_center):
                 catalog = devices[-1].catalog if index > 0 else None
                 devices.append(Device(Connection(self.client, self.deadline), email, catalog))
