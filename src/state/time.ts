@@ -2,6 +2,8 @@ import { useEffect, useState } from 'react';
 
 import { useSession } from '@/security/useSession';
 
+import { useFormatter } from './formatter';
+
 const TICK_INTERVAL_MS = 30_000;
 
 function useClockReading(method: 'getCurrentTime' | 'getExpiryCheckTime'): number {
@@ -22,4 +24,9 @@ export function useCurrentTime(): number {
 /** The time to hold expiry dates against: the later of the device's and the server's. */
 export function useExpiryCheckTime(): number {
   return useClockReading('getExpiryCheckTime');
+}
+
+/** The `yyyy-MM-dd` date in the center's time zone. */
+export function useToday(): string {
+  return useFormatter().formatIsoDate(useCurrentTime());
 }

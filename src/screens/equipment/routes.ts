@@ -1,3 +1,7 @@
 import type { RouteDefinition } from '@/config/routes';
 
-export const equipmentRoutes: RouteDefinition[] = [];
+import { EquipmentFormScreen } from './EquipmentFormScreen';
+
+export const equipmentRoutes: RouteDefinition[] = [
+  { name: 'EquipmentForm', component: EquipmentFormScreen, permissions: ['manage_equipment'] },
+];
