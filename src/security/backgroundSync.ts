@@ -8,7 +8,6 @@ export async function runBackgroundSync(device: DeviceServices): Promise<void> {
   await manager.restoreSession();
   const engine = manager.session?.engine;
   if (!engine) return;
-  await engine.syncNow();
-  await engine.api.post('/packs/expire');
+  await engine.syncWithExpiry();
   await engine.uploadNow();
 }

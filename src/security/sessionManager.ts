@@ -72,8 +72,12 @@ export class SessionManager {
   async refreshSession(): Promise<void> {
     const session = this.session;
     if (!session) return;
-    const response = await session.engine.api.get('/me');
-    if (this.session === session) await this.adoptSession(session.serverUrl, response);
+    const { token, ...user } = await session.engine.api.get('/me');
+    if (this.session !== session) return;
+    // The state changes before the write, so a sign-out during the write cannot be undone by it.
+    this.store.setState({ session: { ...session, token, user } });
+    const { serverUrl } = session;
+    await writeStoredSession(this.device, { deviceId: this.deviceId, serverUrl, user, token });
   }
 
   async signOut({ hasExpired = false } = {}): Promise<void> {

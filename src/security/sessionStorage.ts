@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { DeviceServices } from '@/device/types';
 import type { SessionRead } from '@/generated/api';
 import { deserializeValue, serializeValue } from '@/lib/sync/scopedStorage';
@@ -17,11 +19,29 @@ export interface StoredSession extends DeviceProfile {
   token: string | null;
 }
 
+const profileSchema = z.object({
+  deviceId: z.string(),
+  serverUrl: z.string().nullable(),
+  user: z
+    .object({
+      userId: z.string(),
+      permissions: z.array(z.string()),
+      center: z.object({ id: z.string(), timeZone: z.string(), currency: z.string() }),
+    })
+    .nullable(),
+});
+
+function isDeviceProfile(value: unknown): value is DeviceProfile {
+  return profileSchema.safeParse(value).success;
+}
+
 export async function readStoredSession(device: DeviceServices): Promise<StoredSession> {
   const profile = deserializeValue(await device.storage.getItem(PROFILE_KEY));
   // iOS keeps secure storage through a reinstall, so a token counts only with its profile.
-  if (!profile) return { deviceId: device.createUuid(), serverUrl: null, user: null, token: null };
-  return { ...(profile as DeviceProfile), token: await device.secureStorage.getItem(TOKEN_KEY) };
+  if (!isDeviceProfile(profile)) {
+    return { deviceId: device.createUuid(), serverUrl: null, user: null, token: null };
+  }
+  return { ...profile, token: await device.secureStorage.getItem(TOKEN_KEY) };
 }
 
 export async function writeStoredSession(

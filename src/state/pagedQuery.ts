@@ -23,6 +23,7 @@ export function usePagedQuery<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
   meta?: QueryMeta,
+  isEnabled = true,
 ): PagedQuery<Item> {
   const { data, error, dataUpdatedAt, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey,
@@ -30,6 +31,7 @@ export function usePagedQuery<Item>(
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     meta,
+    enabled: isEnabled,
   });
   return {
     data: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),

@@ -20,6 +20,8 @@ declare module '@tanstack/react-query' {
 }
 
 const MAX_AGE_MS = 7 * 24 * 60 * 60_000;
+/** A query that is collected in memory also leaves the stored cache. */
+const UNUSED_QUERY_LIFETIME_MS = 24 * 60 * 60_000;
 /** A character takes up to 3 bytes, and Android stores at most 2 MB a key. */
 const MAX_PERSISTED_CHARACTERS = 600_000;
 
@@ -42,7 +44,7 @@ export function createQueryCache(storage: KeyValueStorage, storageKey: string): 
     // Only the server's answer says whether it is reachable, so requests never wait for a network.
     client: new QueryClient({
       defaultOptions: {
-        queries: { networkMode: 'always', retry: false, gcTime: 60 * 60_000 },
+        queries: { networkMode: 'always', retry: false, gcTime: UNUSED_QUERY_LIFETIME_MS },
         mutations: { networkMode: 'always' },
       },
     }),

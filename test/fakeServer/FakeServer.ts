@@ -31,6 +31,7 @@ export interface FakeRequest {
   url: string;
   token?: string;
   body?: unknown;
+  timeoutMs?: number;
 }
 
 export interface FakeResponse {

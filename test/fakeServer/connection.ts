@@ -1,9 +1,12 @@
 import axios, { AxiosError, type AxiosAdapter } from 'axios';
 
-import { buildErrorResponse, type FakeRequest, type FakeServer } from './FakeServer';
+import { type FakeRequest, type FakeResponse, type FakeServer } from './FakeServer';
 
-/** With `lostResponse` the server handles the request, and the device never learns of it. */
-export type NetworkFault = 'lostRequest' | 'lostResponse' | 'serverError';
+/**
+ * With `lostResponse` the server handles the request, and the device never learns of it.
+ * A response is given in place of the server's.
+ */
+export type NetworkFault = 'lostRequest' | 'lostResponse' | FakeResponse;
 
 /** One device's connection to a `FakeServer`. Give `adapter` to axios. */
 export class FakeConnection {
@@ -23,6 +26,7 @@ export class FakeConnection {
       method: config.method ?? 'get',
       url: axios.getUri({ ...config, baseURL: '' }),
       token: config.headers.get('Authorization')?.toString().replace('Bearer ', ''),
+      timeoutMs: config.timeout,
       body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     };
     this.requests.push(request);
@@ -30,11 +34,10 @@ export class FakeConnection {
     const networkError = new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     if (fault === 'lostRequest') throw networkError;
     const { status, body } =
-      fault === 'serverError'
-        ? buildErrorResponse(503, 'server_busy')
-        : this.server.handleRequest(request);
+      fault && fault !== 'lostResponse' ? fault : this.server.handleRequest(request);
     if (fault === 'lostResponse') throw networkError;
-    const response = { status, statusText: '', headers: {}, config, data: JSON.stringify(body) };
+    const headers = { 'content-type': typeof body === 'string' ? 'text/html' : 'application/json' };
+    const response = { status, statusText: '', headers, config, data: JSON.stringify(body) };
     if (config.validateStatus?.(status) ?? true) return response;
     throw new AxiosError(`Status ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
   };

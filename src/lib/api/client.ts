@@ -1,9 +1,9 @@
-import axios, { type AxiosInstance } from 'axios';
+import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
 
 import type { RemoteFile } from '@/device/types';
 import type { paths } from '@/generated/api';
 
-import { toAppError } from './errors';
+import { AppError, toAppError } from './errors';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -56,6 +56,14 @@ interface UntypedRequest {
   body?: unknown;
 }
 
+/** A Wi-Fi portal answers any request with 200 and its page, which must not pass for a receipt. */
+function rejectWebPage(response: AxiosResponse): AxiosResponse {
+  if (String(response.headers['content-type']).startsWith('text/html')) {
+    throw new AppError('unreachable', `${response.config.url} was answered with a web page`);
+  }
+  return response;
+}
+
 export function createApiClient({ serverUrl, getToken, onUnauthorized }: ApiOptions): ApiClient {
   const http = axios.create({
     baseURL: serverUrl,
@@ -72,7 +80,7 @@ export function createApiClient({ serverUrl, getToken, onUnauthorized }: ApiOpti
     config.headers.set(getHeaders());
     return config;
   });
-  http.interceptors.response.use(undefined, (error: unknown) => {
+  http.interceptors.response.use(rejectWebPage, (error: unknown) => {
     const appError = toAppError(error);
     if (appError.code === 'session_invalid' && axios.isAxiosError(error)) {
       onUnauthorized?.(String(error.config?.headers.Authorization).replace('Bearer ', ''));

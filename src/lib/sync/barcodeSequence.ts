@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { KeyValueStorage } from '@/device/types';
 import { buildBarcode, MAX_SEQUENCE_NUMBER } from '@/domain/barcodes';
 import type { ApiClient } from '@/lib/api/client';
@@ -8,11 +10,13 @@ import { deserializeValue, serializeValue } from './scopedStorage';
 /** A new device number is fetched while this many codes remain, enough for a long outage. */
 const RESERVE_SIZE = 50_000;
 
-interface SequenceState {
-  epoch: string;
-  deviceNumber: number;
-  nextSequenceNumber: number;
-}
+const stateSchema = z.object({
+  epoch: z.string(),
+  deviceNumber: z.int().positive(),
+  nextSequenceNumber: z.int().positive(),
+});
+
+type SequenceState = z.infer<typeof stateSchema>;
 
 /** Issues barcodes without a network, and never the same one twice. */
 export class BarcodeSequence {
@@ -26,7 +30,7 @@ export class BarcodeSequence {
 
   async loadState(): Promise<void> {
     const text = await this.storage.getItem(this.storageKey);
-    this.state = deserializeValue(text) as SequenceState | undefined;
+    this.state = stateSchema.safeParse(deserializeValue(text)).data;
   }
 
   /** A restored server has forgotten the numbers that it issued, so a new epoch needs a new one. */

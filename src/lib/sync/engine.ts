@@ -8,12 +8,14 @@ import { toAppError } from '@/lib/api/errors';
 import { BarcodeSequence } from './barcodeSequence';
 import { Drafts } from './drafts';
 import type { QueueEntry } from './entries';
+import { sendEvents } from './eventSender';
 import { buildPackIndex } from './pendingView';
 import { Queue } from './queue';
-import { RetryLoop } from './retryLoop';
+import { listSettledEntries, requeueRestoredEntries } from './receipts';
+import { RetryLoop, type RunResult } from './retryLoop';
 import { ScopedStorage } from './scopedStorage';
-import { sendEvents, sendIssues, sendMedia } from './sender';
 import { ServerClock } from './serverClock';
+import { sendIssues, sendMedia } from './uploads';
 import { WorkingSet } from './workingSet';
 
 export interface SyncStatus {
@@ -21,13 +23,22 @@ export interface SyncStatus {
   hasSynced: boolean;
   /** Why the last sync failed, or null if it succeeded. */
   errorCode: string | null;
+  /** Why the last successful sync left an event or a report pending. */
+  sendErrorCode: string | null;
+  /** Why the last round of uploads left a file pending. */
+  uploadErrorCode: string | null;
 }
 
 export type EngineDevice = Pick<DeviceServices, 'storage' | 'transientStorage' | 'files'>;
 
 /** One center's data on this device, and the loop that keeps it equal to the server's. */
 export class SyncEngine {
-  readonly status = createStore<SyncStatus>(() => ({ hasSynced: false, errorCode: null }));
+  readonly status = createStore<SyncStatus>(() => ({
+    hasSynced: false,
+    errorCode: null,
+    sendErrorCode: null,
+    uploadErrorCode: null,
+  }));
   readonly packs = createStore<PackIndex>(() => ({
     byBarcode: new Map(),
     byPreviousBarcode: new Map(),
@@ -39,11 +50,12 @@ export class SyncEngine {
   readonly barcodes: BarcodeSequence;
   private readonly syncLoop = new RetryLoop(() => this.runSync());
   // Uploads have a loop of their own, so that a large file never holds up events.
-  private readonly uploadLoop: RetryLoop;
+  private readonly uploadLoop = new RetryLoop(() => this.runUploads());
+  private isExpiryDue = true;
 
   constructor(
     readonly api: ApiClient,
-    device: EngineDevice,
+    private readonly device: EngineDevice,
     readonly scope: string,
   ) {
     const openStorage = (name: string) => new ScopedStorage(device.storage, `${scope}|${name}|`);
@@ -52,7 +64,6 @@ export class SyncEngine {
     this.clock = new ServerClock(openStorage('clock'));
     this.drafts = new Drafts(openStorage('drafts'));
     this.barcodes = new BarcodeSequence(device.transientStorage, `${scope}|barcodes`);
-    this.uploadLoop = new RetryLoop(() => sendMedia(api, this.queue, device.files));
     this.queue.store.subscribe(() => this.refreshPacks());
     this.workingSet.store.subscribe(() => this.refreshPacks());
   }
@@ -84,20 +95,56 @@ export class SyncEngine {
     return this.syncLoop.runTask();
   }
 
+  /** Also has the server mark overdue packs, as the first sync after a launch does. */
+  syncWithExpiry(): Promise<void> {
+    this.isExpiryDue = true;
+    return this.syncNow();
+  }
+
   uploadNow(): Promise<void> {
     return this.uploadLoop.runTask();
   }
 
-  private async runSync(): Promise<void> {
+  /** For a refusal of which the server kept no record. */
+  async retryEntry(entry: QueueEntry): Promise<void> {
+    await this.queue.saveEntries([{ ...entry, outcome: { state: 'pending' } }]);
+    this.requestSync();
+  }
+
+  /** For a refusal of which the server kept no record. */
+  async discardEntry(entry: QueueEntry): Promise<void> {
+    await this.queue.removeEntries([entry]);
+    if (entry.kind === 'media') await this.device.files.deleteStoredFile(entry.media.fileName);
+  }
+
+  private async runSync(): Promise<RunResult> {
     try {
-      await sendEvents(this.api, this.queue);
-      await sendIssues(this.api, this.queue);
-      if (!this.status.getState().hasSynced) await this.api.post('/packs/expire');
+      const eventErrorCode = await sendEvents(this.api, this.queue);
+      const issueErrorCode = await sendIssues(this.api, this.queue);
+      // The queue goes first, so that a use reported in date is not refused as expired.
+      if (this.isExpiryDue) await this.api.post('/packs/expire');
+      this.isExpiryDue = false;
       await this.pullChanges();
-      await this.queue.removeEntries(this.listSettledEntries());
-      this.status.setState({ hasSynced: true, errorCode: null });
+      await this.queue.removeEntries(listSettledEntries(this.queue.entries, this.workingSet));
+      const { epoch } = this.workingSet.position;
+      const requeuedEntries = requeueRestoredEntries(this.queue.entries, epoch);
+      await this.queue.saveEntries(requeuedEntries);
+      const sendErrorCode = eventErrorCode ?? issueErrorCode;
+      this.status.setState({ hasSynced: true, errorCode: null, sendErrorCode });
+      return sendErrorCode || requeuedEntries.length > 0 ? 'incomplete' : 'complete';
     } catch (error) {
       this.status.setState({ errorCode: toAppError(error).code });
+      throw error;
+    }
+  }
+
+  private async runUploads(): Promise<RunResult> {
+    try {
+      const uploadErrorCode = await sendMedia(this.api, this.queue, this.device.files);
+      this.status.setState({ uploadErrorCode });
+      return uploadErrorCode ? 'incomplete' : 'complete';
+    } catch (error) {
+      this.status.setState({ uploadErrorCode: toAppError(error).code });
       throw error;
     }
   }
@@ -112,19 +159,6 @@ export class SyncEngine {
       await this.workingSet.applyPage(page);
       if (!page.hasMore) return;
     }
-  }
-
-  /** Entries whose effect has arrived, and refusals that have been resolved. */
-  private listSettledEntries(): QueueEntry[] {
-    const refusals = [...this.workingSet.getCollection('refusedEvents').values()];
-    const openRefusalIds = new Set(refusals.map((refusal) => refusal.clientId));
-    return this.queue.entries.filter(
-      ({ id, outcome }) =>
-        outcome.state !== 'pending' &&
-        outcome.changeNumber !== null &&
-        outcome.changeNumber <= this.workingSet.position.changeNumber &&
-        !openRefusalIds.has(id),
-    );
   }
 
   private refreshPacks(): void {

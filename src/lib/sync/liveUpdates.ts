@@ -3,7 +3,7 @@ import { io } from 'socket.io-client';
 
 import type { NetworkService, Unsubscribe } from '@/device/types';
 
-const POLL_INTERVAL_MS = 60_000;
+export const POLL_INTERVAL_MS = 60_000;
 
 interface LiveUpdateOptions {
   serverUrl: string;
@@ -23,10 +23,14 @@ export function subscribeToLiveUpdates(options: LiveUpdateOptions): Unsubscribe 
     auth: (send) => send({ token: getToken() }),
   });
   socket.onAny(onHint).on('connect', onHint).on('disconnect', onHint);
+  // After a role change or the end of an old token, the current token is still good.
+  socket.on('disconnect', (reason) => {
+    if (reason === 'io server disconnect') socket.connect();
+  });
 
   const pollTimer = setInterval(() => {
     if (socket.connected) return;
-    // The client does not reconnect by itself after the server has closed or refused it.
+    // The client does not reconnect by itself after the server has refused it.
     socket.connect();
     onHint();
   }, POLL_INTERVAL_MS);

@@ -3,6 +3,7 @@ import { computeExpiry, getNextStatus, type PackIndex } from '@/domain/packs';
 import type { CollectedEvent, NewPack, PackedEvent, PackRead } from '@/generated/api';
 
 import type { DeviceEvent, QueueEntry } from './entries';
+import { isDelivered } from './receipts';
 import type { WorkingSet } from './workingSet';
 
 const UNWRAPPED = {
@@ -18,7 +19,8 @@ export function buildPackIndex(workingSet: WorkingSet, entries: readonly QueueEn
   const byBarcode = new Map<string, PackRead>();
   for (const pack of workingSet.getCollection('packs').values()) byBarcode.set(pack.barcode, pack);
   for (const entry of entries) {
-    if (entry.kind === 'event' && entry.outcome.state !== 'refused') {
+    if (entry.kind !== 'event' || entry.outcome.state === 'refused') continue;
+    if (!isDelivered(entry, workingSet.position)) {
       applyPendingEvent(byBarcode, entry.event, workingSet);
     }
   }
@@ -37,9 +39,13 @@ function applyPendingEvent(
   const pack = packs.get(event.barcode);
   if (pack) {
     const status = getNextStatus(pack.status, event.type);
-    if (!status) return;
-    const changes = getPackChanges(pack, event, workingSet);
-    packs.set(pack.barcode, { ...pack, ...changes, status, statusChangedAt: event.at });
+    if (status) {
+      const changes = getPackChanges(pack, event, workingSet);
+      packs.set(pack.barcode, { ...pack, ...changes, status, statusChangedAt: event.at });
+    } else if (event.type === 'used') {
+      // The server will refuse the report, and still block any later dispatch of the pack.
+      packs.set(pack.barcode, { ...pack, useReportedAt: pack.useReportedAt ?? event.at });
+    }
   } else if ((event.type === 'collected' || event.type === 'packed') && event.newPack) {
     addPendingPack(packs, event, event.newPack, workingSet);
   }

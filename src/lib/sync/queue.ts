@@ -1,7 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { EntryOfKind, NewEntry, QueueEntry } from './entries';
+import { type EntryOfKind, isQueueEntry, type NewEntry, type QueueEntry } from './entries';
 import type { ScopedStorage } from './scopedStorage';
+
+interface QueueState {
+  entries: readonly QueueEntry[];
+  /** Stored entries that are damaged or of another format version. They are never deleted. */
+  unreadableCount: number;
+}
 
 function sortEntries(entries: QueueEntry[]): QueueEntry[] {
   return entries.sort((first, second) => first.sequence - second.sequence);
@@ -9,7 +15,7 @@ function sortEntries(entries: QueueEntry[]): QueueEntry[] {
 
 /** What this device has to send, in order. A change is stored before it becomes visible. */
 export class Queue {
-  readonly store = createStore<{ entries: readonly QueueEntry[] }>(() => ({ entries: [] }));
+  readonly store = createStore<QueueState>(() => ({ entries: [], unreadableCount: 0 }));
   private nextSequence = 1;
 
   constructor(private readonly storage: ScopedStorage) {}
@@ -27,19 +33,25 @@ export class Queue {
 
   async loadEntries(): Promise<void> {
     const values = [...(await this.storage.readAll()).values()];
-    const entries = sortEntries(values.filter(Boolean) as QueueEntry[]);
+    const entries = sortEntries(values.filter(isQueueEntry));
     this.nextSequence = (entries.at(-1)?.sequence ?? 0) + 1;
-    this.store.setState({ entries });
+    this.store.setState({ entries, unreadableCount: values.length - entries.length });
   }
 
+  /** Stores all of `newEntries` or none. */
   async addEntries(newEntries: readonly NewEntry[]): Promise<void> {
-    await this.saveEntries(
-      newEntries.map((entry) => ({
-        ...entry,
-        sequence: this.nextSequence++,
-        outcome: { state: 'pending' },
-      })),
-    );
+    const entries = newEntries.map((entry): QueueEntry => ({
+      ...entry,
+      sequence: this.nextSequence++,
+      outcome: { state: 'pending' },
+    }));
+    try {
+      await this.saveEntries(entries);
+    } catch (error) {
+      // iOS writes key by key. What it wrote would be sent after a restart, beside the user's retry.
+      await this.removeEntries(entries).catch(() => undefined);
+      throw error;
+    }
   }
 
   async saveEntries(changedEntries: readonly QueueEntry[]): Promise<void> {

@@ -1,5 +1,8 @@
 const BASE_DELAY_MS = 1000;
-const MAX_DELAY_MS = 60_000;
+export const MAX_DELAY_MS = 60_000;
+
+/** An incomplete run is repeated like a failed one, but its callers see a success. */
+export type RunResult = 'complete' | 'incomplete';
 
 /** Doubles with each failure. The jitter keeps devices from retrying all at once. */
 export function computeBackoffMs(failureCount: number): number {
@@ -15,7 +18,7 @@ export class RetryLoop {
   private lastRun: Promise<unknown> = Promise.resolve();
   private waitingRun: Promise<void> | null = null;
 
-  constructor(private readonly task: () => Promise<void>) {}
+  constructor(private readonly task: () => Promise<RunResult>) {}
 
   setEnabled(isEnabled: boolean): void {
     this.isEnabled = isEnabled;
@@ -38,15 +41,14 @@ export class RetryLoop {
   private async executeTask(): Promise<void> {
     this.waitingRun = null;
     clearTimeout(this.retryTimer);
+    let result: RunResult = 'incomplete';
     try {
-      await this.task();
-      this.failureCount = 0;
-    } catch (error) {
-      this.failureCount += 1;
-      if (this.isEnabled) {
+      result = await this.task();
+    } finally {
+      this.failureCount = result === 'complete' ? 0 : this.failureCount + 1;
+      if (this.failureCount > 0 && this.isEnabled) {
         this.retryTimer = setTimeout(() => this.requestRun(), computeBackoffMs(this.failureCount));
       }
-      throw error;
     }
   }
 }

@@ -1,11 +1,12 @@
+import { z } from 'zod';
+
 import type { ScopedStorage } from './scopedStorage';
 
 const READING_KEY = 'reading';
 
-interface ClockReading {
-  serverTime: number;
-  deviceTime: number;
-}
+const readingSchema = z.object({ serverTime: z.number(), deviceTime: z.number() });
+
+type ClockReading = z.infer<typeof readingSchema>;
 
 /** The server's time as this device last saw it. */
 export class ServerClock {
@@ -19,7 +20,8 @@ export class ServerClock {
   }
 
   async loadReading(): Promise<void> {
-    this.reading = ((await this.storage.readAll()).get(READING_KEY) as ClockReading) ?? null;
+    const values = await this.storage.readAll();
+    this.reading = readingSchema.safeParse(values.get(READING_KEY)).data ?? null;
   }
 
   async recordServerTime(serverTime: string): Promise<void> {

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import type { SyncChanges, SyncPage } from '@/generated/api';
@@ -36,6 +37,19 @@ const START_POSITION: SyncPosition = {
   totalCount: 0,
 };
 
+const positionSchema: z.ZodType<SyncPosition> = z.object({
+  cursor: z.string(),
+  epoch: z.string(),
+  changeNumber: z.number(),
+  receivedCount: z.number(),
+  totalCount: z.number(),
+});
+
+/** Not a zod schema, which would copy every record of the working set at each launch. */
+function isShard(value: unknown): value is AnyRecord[] {
+  return Array.isArray(value) && value.every((record) => typeof record?.id === 'string');
+}
+
 export function selectCollection<Name extends CollectionName>(
   state: WorkingSetState,
   name: Name,
@@ -68,14 +82,16 @@ export class WorkingSet {
   /** If any part is unreadable, the set starts empty and the server sends it again. */
   async loadRecords(): Promise<void> {
     const values = await this.storage.readAll();
-    if (!values.has(POSITION_KEY) || [...values.values()].includes(undefined)) return;
+    const position = positionSchema.safeParse(values.get(POSITION_KEY)).data;
+    if (!position) return;
     const collections: Record<string, Map<string, AnyRecord>> = {};
     for (const [key, shard] of values) {
       if (key === POSITION_KEY) continue;
+      if (!isShard(shard)) return;
       const records = (collections[key.slice(0, key.indexOf(':'))] ??= new Map());
-      for (const record of shard as AnyRecord[]) records.set(record.id, record);
+      for (const record of shard) records.set(record.id, record);
     }
-    this.store.setState({ collections, position: values.get(POSITION_KEY) as SyncPosition });
+    this.store.setState({ collections, position });
   }
 
   /** Stores the position last, so that an interrupted write only makes the page repeat. */
@@ -86,7 +102,8 @@ export class WorkingSet {
     const shards = new Map<string, AnyRecord[]>();
     let receivedCount = page.isReset ? 0 : this.position.receivedCount;
 
-    for (const [name, changedRecords] of Object.entries<AnyRecord[]>(page.changes)) {
+    for (const name of Object.keys({ ...page.changes, ...page.removed })) {
+      const changedRecords: AnyRecord[] = page.changes[name as CollectionName] ?? [];
       const removedIds = page.removed[name] ?? [];
       if (changedRecords.length + removedIds.length === 0) continue;
       const records = new Map(collections[name]);

@@ -1,3 +1,5 @@
 import type { RouteDefinition } from '@/config/routes';
 
-export const syncRoutes: RouteDefinition[] = [];
+import { SyncScreen } from './SyncScreen';
+
+export const syncRoutes: RouteDefinition[] = [{ name: 'Sync', component: SyncScreen }];
