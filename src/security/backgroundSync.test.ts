@@ -5,8 +5,7 @@ import {
   buildDispatch,
   FakeDevice,
   startDeviceWithPacks,
-  updatePack,
-} from '../../test/fakeServer/FakeDevice';
+  } from '../../test/fakeServer/FakeDevice';
 
 /** Runs the task in a new process, as the OS does after the app was closed. */
 async function runTask(device) {
@@ -28,7 +27,7 @@ test('the background task sends the queue and its files', async () => {
 test('each run of the background task marks expired packs and stores the result', async () => {
   const { server, device, barcode } = await startDeviceWithPacks('sterile');
   await runTask(device);
-  updatePack(server, barcode, { expiresAt: '2020-01-01T00:00:00Z' });
+  server.updatePack(barcode, { expiresAt: '2020-01-01T00:00:00Z' });
 
   await runTask(device);
 

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildBarcode } from '@/domain/barcodes';
 import type { PackRead, PackStatus, Role } from '@/generated/api';
 import type { SyncEngine } from '@/lib/sync/engine';
 import type { Attachment, EventDraft, QueueEntry } from '@/lib/sync/entries';
@@ -9,7 +8,7 @@ import { SessionManager } from '@/security/sessionManager';
 
 import { FakeConnection } from './connection';
 import { FakeServer } from './FakeServer';
-import { buildPack, DEPARTMENT, TEMPLATE } from './fixtures';
+import { DEPARTMENT, TEMPLATE } from './fixtures';
 import { createFakeFile } from '../fakes/deviceViews';
 import { createFakeServices, type FakeServices } from '../fakes/services';
 
@@ -66,27 +65,12 @@ export class FakeDevice {
   }
 }
 
-/** Stores `count` packs on `server`, and returns their barcodes. */
-export function addPacks(server: FakeServer, status: PackStatus, count: number): string[] {
-  return Array.from({ length: count }, () => {
-    const barcode = buildBarcode(99_999, server.tables.changeNumber);
-    server.tables.putRecord('packs', buildPack({ id: randomUUID(), barcode, status }));
-    return barcode;
-  });
-}
-
 /** Starts a device on a new server that holds `count` packs in `status`. */
 export async function startDeviceWithPacks(status: PackStatus, count = 1, role: Role = 'admin') {
   const server = new FakeServer();
-  const barcodes = addPacks(server, status, count);
+  const barcodes = server.addPacks(status, count);
   const device = await new FakeDevice(server).start(role);
   return { server, device, barcodes, barcode: barcodes[0]! };
-}
-
-/** Changes a pack on the server, as a load or another device would. */
-export function updatePack(server: FakeServer, barcode: string, values: Partial<PackRead>): void {
-  const pack = server.tables.listRecords('packs').find((record) => record.barcode === barcode)!;
-  server.tables.putRecord('packs', { ...pack, ...values });
 }
 
 function buildHandover() {

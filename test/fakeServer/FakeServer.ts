@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { buildBarcode } from '@/domain/barcodes';
 import type {
   EventBatch,
   EventBatchResult,
   EventResult,
   IssueReport,
+  PackRead,
+  PackStatus,
   Role,
   SessionRead,
   SignInInput,
@@ -12,6 +15,7 @@ import type {
 import { EVENT_PERMISSIONS } from '@/generated/rules';
 
 import {
+  buildPack,
   CENTER,
   DEPARTMENT,
   getEmail,
@@ -101,6 +105,21 @@ export class FakeServer {
     return { token, userId, email, displayName, role, permissions, language: null, center: CENTER };
   }
 
+  /** Stores `count` packs directly in `status`, and returns their barcodes. */
+  addPacks(status: PackStatus, count: number): string[] {
+    return Array.from({ length: count }, () => {
+      const barcode = buildBarcode(99_999, this.tables.changeNumber);
+      this.tables.putRecord('packs', buildPack({ id: randomUUID(), barcode, status }));
+      return barcode;
+    });
+  }
+
+  /** Changes a pack as a load or a recall would. */
+  updatePack(barcode: string, values: Partial<PackRead>): void {
+    const pack = this.tables.listRecords('packs').find((record) => record.barcode === barcode)!;
+    this.tables.putRecord('packs', { ...pack, ...values });
+  }
+
   endAllSessions(): void {
     this.rolesByToken.clear();
   }
@@ -128,7 +147,7 @@ export class FakeServer {
       .listWorkingSet('packs')
       .filter((pack) => pack.status === 'sterile' || pack.status === 'dispatched')
       .filter((pack) => pack.expiresAt !== null && Date.parse(pack.expiresAt) <= Date.now());
-    overduePacks.forEach((pack) => this.tables.putRecord('packs', { ...pack, status: 'expired' }));
+    overduePacks.forEach((pack) => this.updatePack(pack.barcode, { status: 'expired' }));
     return overduePacks.length;
   }
 

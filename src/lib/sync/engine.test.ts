@@ -1,12 +1,10 @@
 import { serializeValue } from './scopedStorage';
 import {
-  addPacks,
   buildDispatch,
   buildUse,
   FakeDevice,
   startDeviceWithPacks,
-  updatePack,
-} from '../../../test/fakeServer/FakeDevice';
+  } from '../../../test/fakeServer/FakeDevice';
 import { FakeServer } from '../../../test/fakeServer/FakeServer';
 
 function countPacks(device) {
@@ -66,7 +64,7 @@ describe('the pending view', () => {
   test('drops a refused event', async () => {
     const { server, device, barcode } = await startDeviceWithPacks('sterile');
     await device.recorder.recordEvents([buildDispatch(barcode)]);
-    updatePack(server, barcode, { status: 'recalled' });
+    server.updatePack(barcode, { status: 'recalled' });
 
     await device.engine.syncNow();
 
@@ -88,7 +86,7 @@ describe('the pending view', () => {
 describe('the working set', () => {
   test('resumes an interrupted first sync after a restart', async () => {
     const device = new FakeDevice(Object.assign(new FakeServer(), { syncPageSize: 20 }));
-    addPacks(device.server, 'sterile', 38);
+    device.server.addPacks('sterile', 38);
     await device.launchApp();
     await device.signIn('admin');
     const { position } = device.engine.workingSet;
@@ -133,7 +131,7 @@ describe('the working set', () => {
 
   test('has overdue packs marked by the server at launch', async () => {
     const { server, device, barcode } = await startDeviceWithPacks('sterile');
-    updatePack(server, barcode, { expiresAt: '2020-01-01T00:00:00Z' });
+    server.updatePack(barcode, { expiresAt: '2020-01-01T00:00:00Z' });
 
     await device.launchApp();
     await device.engine.syncNow();
@@ -146,7 +144,7 @@ describe('a restore of the server', () => {
   test('replaces the working set and keeps the queue', async () => {
     const { server, device, barcode } = await startDeviceWithPacks('sterile');
     const restoreBackup = server.createBackup();
-    addPacks(server, 'sterile', 2);
+    server.addPacks('sterile', 2);
     await device.engine.syncNow();
     await device.recorder.recordEvents([buildDispatch(barcode)]);
 

@@ -1,13 +1,11 @@
 import { BATCH_SIZE } from './eventSender';
 import {
-  addPacks,
   buildCollection,
   buildDispatch,
   buildUse,
   FakeDevice,
   startDeviceWithPacks,
-  updatePack,
-} from '../../../test/fakeServer/FakeDevice';
+  } from '../../../test/fakeServer/FakeDevice';
 import { buildErrorResponse, FakeServer } from '../../../test/fakeServer/FakeServer';
 
 function listAppliedBarcodes(server) {
@@ -41,7 +39,7 @@ test('a batch has a timeout of 15 seconds', async () => {
 test('a conflict goes to Needs review and the rest of its batch is applied', async () => {
   const { server, device, barcodes } = await startDeviceWithPacks('sterile', 3);
   await device.recorder.recordEvents(barcodes.map(buildDispatch));
-  updatePack(server, barcodes[1], { status: 'recalled' });
+  server.updatePack(barcodes[1], { status: 'recalled' });
 
   await device.engine.syncNow();
 
@@ -54,7 +52,7 @@ test('a conflict goes to Needs review and the rest of its batch is applied', asy
 test('a 409 whose response is lost still ends in Needs review', async () => {
   const { server, device, barcodes } = await startDeviceWithPacks('sterile', 2);
   await device.recorder.recordEvents(barcodes.map(buildDispatch));
-  updatePack(server, barcodes[0], { status: 'recalled' });
+  server.updatePack(barcodes[0], { status: 'recalled' });
   device.connection.getFault = () => 'lostResponse';
   await expect(device.engine.syncNow()).rejects.toThrow();
 
@@ -67,7 +65,7 @@ test('a 409 whose response is lost still ends in Needs review', async () => {
 
 test('of two offline devices that collect one label, the second gets Needs review', async () => {
   const server = new FakeServer();
-  const [label] = addPacks(server, 'used', 1);
+  const [label] = server.addPacks('used', 1);
   const devices = [await new FakeDevice(server).start(), await new FakeDevice(server).start()];
   for (const device of devices) {
     const [barcode] = await device.engine.barcodes.allocateBarcodes(1);

@@ -8,8 +8,7 @@ import {
   buildDispatch,
   SERVER_URL,
   startDeviceWithPacks,
-  updatePack,
-} from '../../../test/fakeServer/FakeDevice';
+  } from '../../../test/fakeServer/FakeDevice';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 jest.mock('@react-native-community/netinfo', () => ({
@@ -50,7 +49,7 @@ afterEach(() => jest.useRealTimers());
 
 test('a socket message brings the change', async () => {
   const { server, device, barcode, socket } = await startLiveDevice({ isSocketConnected: true });
-  updatePack(server, barcode, { status: 'recalled' });
+  server.updatePack(barcode, { status: 'recalled' });
 
   socket.receive('pack');
   await jest.advanceTimersByTimeAsync(0);
@@ -63,7 +62,7 @@ test.each([
   [true, 'sterile'],
 ])('with socket.connected %s, a minute later the pack is %s', async (isSocketConnected, status) => {
   const { server, device, barcode } = await startLiveDevice({ isSocketConnected });
-  updatePack(server, barcode, { status: 'recalled' });
+  server.updatePack(barcode, { status: 'recalled' });
 
   await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
 

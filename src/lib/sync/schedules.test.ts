@@ -4,13 +4,11 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 
 import {
-  addPacks,
   buildCollection,
   buildDispatch,
   buildUse,
   FakeDevice,
-  updatePack,
-} from '../../../test/fakeServer/FakeDevice';
+  } from '../../../test/fakeServer/FakeDevice';
 import { buildErrorResponse, FakeServer } from '../../../test/fakeServer/FakeServer';
 import { getUser, MATERIAL } from '../../../test/fakeServer/fixtures';
 
@@ -83,7 +81,7 @@ class Simulation {
 
   async start() {
     for (const status of ['collected', 'washed', 'sterile', 'sterile', 'dispatched', 'used']) {
-      addPacks(this.server, status, 1);
+      this.server.addPacks(status, 1);
     }
     for (let index = 0; index < DEVICE_COUNT; index += 1) {
       this.devices.push(await new FakeDevice(this.server).start());
@@ -140,7 +138,7 @@ class Simulation {
   async runLoad({ packIndex }) {
     const packs = sortByBarcode(this.server.tables.listWorkingSet('packs'));
     const { barcode, status } = packs[packIndex % packs.length];
-    updatePack(this.server, barcode, { status: STATUS_AFTER_LOAD[status] ?? status });
+    this.server.updatePack(barcode, { status: STATUS_AFTER_LOAD[status] ?? status });
   }
 
   /** The first round sends every queue, and the second delivers the other devices' work. */

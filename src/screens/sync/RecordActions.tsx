@@ -73,7 +73,7 @@ export function RecordActions({ record, onLeave, onResolve }: RecordActionsProps
 
   function openTrace(packBarcode: string): void {
     onLeave?.();
-    navigation.navigate('Trace', { barcode: packBarcode });
+    navigation.navigate('PackTrace', { barcode: packBarcode });
   }
 
   function openIssue(id: string): void {
