@@ -5,7 +5,7 @@ import {
   buildDispatch,
   FakeDevice,
   startDeviceWithPacks,
-  } from '../../test/fakeServer/FakeDevice';
+} from '../../test/fakeServer/FakeDevice';
 
 /** Runs the task in a new process, as the OS does after the app was closed. */
 async function runTask(device) {

@@ -61,7 +61,10 @@ async function startRealServer() {
   };
 }
 
-for (const [name, startServer] of Object.entries({ fake: startFakeServer, real: startRealServer })) {
+for (const [name, startServer] of Object.entries({
+  fake: startFakeServer,
+  real: startRealServer,
+})) {
   test.describe(`contract of the ${name} server`, () => {
     test.describe.configure({ mode: 'default' });
     let server;
@@ -87,7 +90,15 @@ for (const [name, startServer] of Object.entries({ fake: startFakeServer, real: 
         used: { patientRef: 'P-1001', procedureDate: at.slice(0, 10), theatre: 'OR 1' },
         recalled: { reason: 'wet', note: 'Wet wrap' },
       }[type];
-      return { type, barcode, clientId: randomUUID(), userId: admin.userId, at, ...defaults, ...values };
+      return {
+        type,
+        barcode,
+        clientId: randomUUID(),
+        userId: admin.userId,
+        at,
+        ...defaults,
+        ...values,
+      };
     }
 
     function signIn(email, password) {
@@ -113,7 +124,11 @@ for (const [name, startServer] of Object.entries({ fake: startFakeServer, real: 
 
       const { body } = await server.sendRequest({ method: 'GET', url: '/me', token });
 
-      expect([role, body.userId, body.permissions]).toEqual(['nurse', server.nurse.userId, ['report_use']]);
+      expect([role, body.userId, body.permissions]).toEqual([
+        'nurse',
+        server.nurse.userId,
+        ['report_use'],
+      ]);
     });
 
     test('a wrong password is a 401', async () => {
@@ -124,12 +139,17 @@ for (const [name, startServer] of Object.entries({ fake: startFakeServer, real: 
     });
 
     test('a batch without a valid token is a 401', async () => {
-      expect(await postEvents([], { token: 'not-a-token' })).toMatchObject({ status: 401, body: { code: 'session_invalid' } });
+      expect(await postEvents([], { token: 'not-a-token' })).toMatchObject({
+        status: 401,
+        body: { code: 'session_invalid' },
+      });
     });
 
     test('an event outside the role of its author is invalid', async () => {
       const { nurse } = server;
-      const event = buildEvent('counted', await server.addPack('collected'), { userId: nurse.userId });
+      const event = buildEvent('counted', await server.addPack('collected'), {
+        userId: nurse.userId,
+      });
 
       expect(await postEvents([event], nurse)).toMatchObject({
         status: 200,
@@ -145,8 +165,15 @@ for (const [name, startServer] of Object.entries({ fake: startFakeServer, real: 
 
           const response = await postEvents([buildEvent(type, barcode)]);
 
-          expect([type, response.status, response.body.detail, (await findPack(barcode)).status]).toEqual(
-            nextStatus ? [type, 200, null, nextStatus] : [type, 409, `Pack is in state ${status}`, status],
+          expect([
+            type,
+            response.status,
+            response.body.detail,
+            (await findPack(barcode)).status,
+          ]).toEqual(
+            nextStatus
+              ? [type, 200, null, nextStatus]
+              : [type, 409, `Pack is in state ${status}`, status],
           );
         }
       });
@@ -154,18 +181,25 @@ for (const [name, startServer] of Object.entries({ fake: startFakeServer, real: 
 
     test('a label is collected only once', async () => {
       const previousBarcode = await server.addPack('dispatched');
-      const events = [1, 2].map(() => buildEvent('collected', createBarcode(), { previousBarcode }));
+      const events = [1, 2].map(() =>
+        buildEvent('collected', createBarcode(), { previousBarcode }),
+      );
 
       const { results } = (await postEvents(events)).body;
 
-      expect(results).toMatchObject([{ outcome: 'applied' }, { outcome: 'conflict', code: 'pack_returned' }]);
+      expect(results).toMatchObject([
+        { outcome: 'applied' },
+        { outcome: 'conflict', code: 'pack_returned' },
+      ]);
       expect(await findPack(previousBarcode)).toBeUndefined();
     });
 
     test('a conflict does not stop the rest of its batch', async () => {
       const barcodes = [createBarcode(), await server.addPack('collected')];
 
-      expect(await listOutcomes(barcodes.map((barcode) => buildEvent('counted', barcode)))).toEqual(['conflict', 'applied']);
+      expect(await listOutcomes(barcodes.map((barcode) => buildEvent('counted', barcode)))).toEqual(
+        ['conflict', 'applied'],
+      );
     });
 
     test('a repeated clientId is a duplicate, in one batch and in a later one', async () => {

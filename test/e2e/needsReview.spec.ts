@@ -8,7 +8,10 @@ async function openResolveForm(page, center) {
   await findButton(page, 'Resolve').click();
 }
 
-test('a quality manager resolves a refused dispatch from another device', async ({ page, center }) => {
+test('a quality manager resolves a refused dispatch from another device', async ({
+  page,
+  center,
+}) => {
   await addRefusedDispatch(center);
   await openResolveForm(page, center);
 
@@ -21,7 +24,11 @@ test('a quality manager resolves a refused dispatch from another device', async 
   await expect(findText(page, 'Confirmed with the ward')).toBeVisible();
 });
 
-test('a decision that cannot reach the server is shown, and keeps its note', async ({ page, context, center }) => {
+test('a decision that cannot reach the server is shown, and keeps its note', async ({
+  page,
+  context,
+  center,
+}) => {
   await addRefusedDispatch(center);
   await openResolveForm(page, center);
   await chooseOption(page, 'Did it happen?', 'Entered by mistake');

@@ -4,7 +4,7 @@ import {
   buildUse,
   FakeDevice,
   startDeviceWithPacks,
-  } from '../../../test/fakeServer/FakeDevice';
+} from '../../../test/fakeServer/FakeDevice';
 import { FakeServer } from '../../../test/fakeServer/FakeServer';
 
 function countPacks(device) {

@@ -5,7 +5,7 @@ import {
   buildUse,
   FakeDevice,
   startDeviceWithPacks,
-  } from '../../../test/fakeServer/FakeDevice';
+} from '../../../test/fakeServer/FakeDevice';
 import { buildErrorResponse, FakeServer } from '../../../test/fakeServer/FakeServer';
 
 function listAppliedBarcodes(server) {

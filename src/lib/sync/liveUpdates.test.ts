@@ -8,7 +8,7 @@ import {
   buildDispatch,
   SERVER_URL,
   startDeviceWithPacks,
-  } from '../../../test/fakeServer/FakeDevice';
+} from '../../../test/fakeServer/FakeDevice';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 jest.mock('@react-native-community/netinfo', () => ({

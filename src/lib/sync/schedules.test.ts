@@ -8,7 +8,7 @@ import {
   buildDispatch,
   buildUse,
   FakeDevice,
-  } from '../../../test/fakeServer/FakeDevice';
+} from '../../../test/fakeServer/FakeDevice';
 import { buildErrorResponse, FakeServer } from '../../../test/fakeServer/FakeServer';
 import { getUser, MATERIAL } from '../../../test/fakeServer/fixtures';
 
