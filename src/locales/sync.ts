@@ -2,12 +2,13 @@ import type { Translation } from './translation';
 
 export const en = {
   title: 'Sync',
-  subtitle: 'What this device has sent',
+  subtitle: 'Pending and refused records',
   syncNow: 'Sync now',
   show: 'Show',
-  tab: { review: 'Needs review ({{count}})', pending: 'Pending ({{count}})', resolved: 'Resolved' },
+  tab: { review: 'Needs review ({{count}})', pending: 'Pending ({{count}})' },
+  switchTo: { review: 'Show open', resolved: 'Show resolved' },
   heading: { review: 'Needs review', pending: 'Waiting to be sent', resolved: 'Resolved' },
-  scope: { device: 'Saved on this device', center: 'From every device of the center' },
+  scope: { device: 'Saved on this device', center: 'From every device' },
   empty: {
     review: {
       title: 'Nothing needs review',
@@ -72,7 +73,7 @@ export const en = {
   },
   notAccepted: 'Not accepted',
   whyRefused: 'Why it was not accepted',
-  refusedInState: 'When this arrived, the pack was marked “{{status}}”.',
+  refusedInState: 'The pack’s status was “{{status}}”.',
   whatToDo: 'What to do',
   nextStep: {
     reportUseAgain:
@@ -95,7 +96,7 @@ export const en = {
   destroy: {
     packed: {
       title: 'Destroy label {{barcode}}',
-      message: 'The label that was printed for this record is not valid.',
+      message: 'The one printed on {{time}} is not valid.',
     },
     collected: {
       title: 'Destroy ticket {{barcode}}',
@@ -158,10 +159,11 @@ export const en = {
 
 export const zh: Translation<typeof en> = {
   title: '同步',
-  subtitle: '本设备记录的发送情况',
+  subtitle: '待发送和未被接受的记录',
   syncNow: '立即同步',
   show: '显示',
-  tab: { review: '待复核（{{count}}）', pending: '待发送（{{count}}）', resolved: '已处理' },
+  tab: { review: '待复核（{{count}}）', pending: '待发送（{{count}}）' },
+  switchTo: { review: '查看待复核', resolved: '查看已处理' },
   heading: { review: '待复核', pending: '等待发送', resolved: '已处理' },
   scope: { device: '保存在本设备上', center: '来自本中心的所有设备' },
   empty: {
@@ -216,7 +218,7 @@ export const zh: Translation<typeof en> = {
   },
   notAccepted: '未被接受',
   whyRefused: '未被接受的原因',
-  refusedInState: '记录到达时，该包的状态为“{{status}}”。',
+  refusedInState: '该包当时{{status}}。',
   whatToDo: '如何处理',
   nextStep: {
     reportUseAgain: '请打开追溯查看。如缺少这次使用，请重新登记，然后放弃此记录。',
@@ -229,7 +231,7 @@ export const zh: Translation<typeof en> = {
     checkTrace: '请打开追溯查看该包的现状，如仍需此步骤请重做。此记录由质量管理员处理。',
   },
   destroy: {
-    packed: { title: '请销毁标签 {{barcode}}', message: '为此记录打印的标签无效。' },
+    packed: { title: '请销毁标签 {{barcode}}', message: '{{time}} 打印的这张标签无效。' },
     collected: { title: '请销毁流转单 {{barcode}}', message: '如为此记录打印过流转单，该单无效。' },
   },
   fact: {

@@ -20,7 +20,7 @@ test('a quality manager resolves a refused dispatch from another device', async 
   await findButton(page, 'Save the decision').click();
 
   await expect(findText(page, 'Nothing needs review')).toBeVisible();
-  await chooseOption(page, 'Show', 'Resolved');
+  await findButton(page, 'Show resolved').click();
   await expect(findText(page, 'Confirmed with the ward')).toBeVisible();
 });
 

@@ -8,15 +8,15 @@ import { Logo } from '@/components/controls/Logo';
 import { Text } from '@/components/controls/Text';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { Row, Stack } from '@/components/layout/Stack';
+import { describeErrorCode } from '@/lib/api/errors';
 import { useSession, useSessionManager } from '@/security/useSession';
-import { useSyncSummary } from '@/state/syncStatus';
 import { spacing } from '@/theme/tokens';
 
 export function FirstSyncScreen(): ReactElement {
   const { t } = useTranslation();
   const { engine } = useSession();
   const manager = useSessionManager();
-  const { isOffline } = useSyncSummary();
+  const errorCode = useStore(engine.status, (status) => status.errorCode);
   const { receivedCount, totalCount } = useStore(
     engine.workingSet.store,
     (state) => state.position,
@@ -32,9 +32,13 @@ export function FirstSyncScreen(): ReactElement {
       {totalCount > 0 && (
         <Text variant="small">{t('common.connection.firstSyncProgress', progress)}</Text>
       )}
-      {isOffline && (
+      {errorCode !== null && (
         <>
-          <Text align="center">{t('common.connection.firstSyncPaused')}</Text>
+          <Text align="center">
+            {errorCode === 'unreachable'
+              ? t('common.connection.firstSyncPaused')
+              : describeErrorCode(errorCode)}
+          </Text>
           <Row>
             <Button label={t('common.connection.signOut')} onPress={() => manager.signOut()} />
             <Button

@@ -45,18 +45,19 @@ function RecordFacts({ record }: { record: SyncRecord }): ReactElement {
 
 /** Packing and collecting are the two steps that print a code. */
 function PrintedLabelWarning({
-  record: { kind, barcode },
+  record: { kind, barcode, at },
 }: {
   record: SyncRecord;
 }): ReactElement | null {
   const { t } = useTranslation();
+  const formatter = useFormatter();
   if (!barcode || (kind !== 'packed' && kind !== 'collected')) return null;
   return (
     <Banner
       tone="amber"
       icon="label-off-outline"
       title={t(`sync.destroy.${kind}.title`, { barcode: formatBarcode(barcode) })}
-      message={t(`sync.destroy.${kind}.message`)}
+      message={t(`sync.destroy.${kind}.message`, { time: formatter.formatDateTime(at) })}
     />
   );
 }

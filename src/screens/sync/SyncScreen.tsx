@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/controls/Button';
 import { ChoiceField, type Option } from '@/components/controls/ChoiceField';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { CachedNotice, QueryPlaceholder } from '@/components/feedback/QueryState';
@@ -27,14 +28,35 @@ function TabPicker({ state }: { state: SyncScreenState }): ReactElement {
     { value: 'review', label: t('sync.tab.review', { count: state.reviewCount }) },
     { value: 'pending', label: t('sync.tab.pending', { count: state.pendingCount }) },
   ];
-  if (state.isReviewer) options.push({ value: 'resolved', label: t('sync.tab.resolved') });
   return (
     <ChoiceField
       label={t('sync.show')}
       isLabelHidden
       options={options}
-      value={state.tab}
+      value={state.tab === 'pending' ? 'pending' : 'review'}
       onChange={state.setTab}
+    />
+  );
+}
+
+function ListHeader({ state }: { state: SyncScreenState }): ReactElement {
+  const { t } = useTranslation();
+  const { tab, query, isReviewer, setTab } = state;
+  const otherTab = tab === 'review' ? 'resolved' : 'review';
+  return (
+    <CardHeader
+      title={t(`sync.heading.${tab}`)}
+      subtitle={t(query?.data || tab === 'resolved' ? 'sync.scope.center' : 'sync.scope.device')}
+      action={
+        isReviewer &&
+        tab !== 'pending' && (
+          <Button
+            variant="link"
+            label={t(`sync.switchTo.${otherTab}`)}
+            onPress={() => setTab(otherTab)}
+          />
+        )
+      }
     />
   );
 }
@@ -70,7 +92,6 @@ export function SyncScreen(): ReactElement {
 
   const pressedRecord = records.find((record) => record.id === selectedId);
   const paneRecord = isWide && tab !== 'pending' ? (pressedRecord ?? records[0]) : undefined;
-  const scope = query?.data ? 'center' : 'device';
   const clearSelection = () => setSelectedId(null);
 
   return (
@@ -94,12 +115,7 @@ export function SyncScreen(): ReactElement {
             {query && <CachedNotice query={query} />}
           </>
         }
-        header={
-          <CardHeader
-            title={t(`sync.heading.${tab}`)}
-            subtitle={t(`sync.scope.${tab === 'resolved' ? 'center' : scope}`)}
-          />
-        }
+        header={<ListHeader state={state} />}
         items={records}
         getKey={(record) => record.id}
         renderItem={(record) => (
