@@ -11,9 +11,17 @@ import { qualityRoutes } from '@/screens/quality/routes';
 import { reportUseRoutes } from '@/screens/reportUse/routes';
 import { syncRoutes } from '@/screens/sync/routes';
 import { traceRoutes } from '@/screens/trace/routes';
+import { collectRoutes } from '@/screens/collect/routes';
+import { countRoutes } from '@/screens/count/routes';
+import { dispatchRoutes } from '@/screens/dispatch/routes';
+import { packRoutes } from '@/screens/pack/routes';
 
 export const ROUTES: RouteDefinition[] = [
   ...homeRoutes,
+  ...collectRoutes,
+  ...countRoutes,
+  ...packRoutes,
+  ...dispatchRoutes,
   ...accountRoutes,
   ...adminRoutes,
   ...costsRoutes,

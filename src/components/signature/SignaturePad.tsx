@@ -11,10 +11,8 @@ import { useTheme } from '@/theme/useTheme';
 import { Button } from '../controls/Button';
 import { Field } from '../controls/Field';
 import { Text } from '../controls/Text';
+import { CANVAS_HEIGHT, CANVAS_WIDTH, STROKE_WIDTH } from './strokes';
 
-/** Strokes are stored in these units, so that they survive a rotation. */
-const CANVAS_WIDTH = 320;
-const CANVAS_HEIGHT = 140;
 const BASELINE_Y = 112;
 
 export interface SignaturePadProps {
@@ -83,7 +81,7 @@ export function SignaturePad({
                 d={[...value, currentStroke].join('')}
                 fill="none"
                 stroke={fixedColors.ink}
-                strokeWidth={2.2}
+                strokeWidth={STROKE_WIDTH}
                 strokeLinecap="round"
                 strokeLinejoin="round"
               />

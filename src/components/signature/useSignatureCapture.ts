@@ -4,7 +4,7 @@ import type { View } from 'react-native';
 import { useDevice } from '@/device/DeviceContext';
 import type { Attachment } from '@/lib/sync/entries';
 
-interface SignatureCapture {
+export interface SignatureCapture {
   canvasRef: RefObject<View | null>;
   captureSignature(): Promise<Attachment>;
 }

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Stepper, STEPPER_WIDTH } from '@/components/controls/Stepper';
+import { Text } from '@/components/controls/Text';
+import { ListRow } from '@/components/layout/ListRow';
+import { Row } from '@/components/layout/Stack';
+import { SheetLineDetails } from '@/components/packs/SheetLineDetails';
+import type { SheetLine } from '@/domain/countSheet';
+import { joinDetails } from '@/domain/formatter';
+import { LIMITS } from '@/generated/rules';
+import { spacing } from '@/theme/tokens';
+import { useIsWide } from '@/theme/useTheme';
+
+export function CountColumnTitles(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row gap="xs">
+      <Text variant="overline" align="center" style={styles.expected}>{t('count.expected')}</Text>
+      <Text variant="overline" align="center" style={styles.counted}>{t('count.counted')}</Text>
+    </Row>
+  );
+}
+
+export function CountRow({ line, onChange }: { line: SheetLine; onChange(text: string): void }): ReactElement {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const { item, text, actual, error } = line;
+  const details = joinDetails(item.specification, !isWide && t('count.expectedQuantity', { count: item.qty }));
+  const isAsExpected = !error && actual === item.qty;
+  return (
+    <ListRow
+      title={item.name}
+      subtitle={(details || !isAsExpected) && <SheetLineDetails line={line} details={details} />}
+      tone={isAsExpected ? undefined : 'amber'}
+      trailing={isWide && <Text color="muted" align="center" style={styles.expected}>{item.qty}</Text>}
+      action={<Stepper label={item.name} value={text} onChange={onChange} max={LIMITS.maxQuantity} hasError={Boolean(error)} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  expected: { width: 88 + spacing.xs },
+  counted: { width: STEPPER_WIDTH },
+});
