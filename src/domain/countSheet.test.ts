@@ -13,5 +13,8 @@ test('one item short and another extra are two differences, though the total is 
 });
 
 test.each(['', '1000', '-1', '1.5', 'two'])('the quantity "%s" is an error on its line', (text) => {
-  expect(readCountSheet(ITEMS, { 1: text }).lines[1]).toMatchObject({ text, error: expect.any(String) });
+  expect(readCountSheet(ITEMS, { 1: text }).lines[1]).toMatchObject({
+    text,
+    error: expect.any(String),
+  });
 });

@@ -31,7 +31,10 @@ function readLine(item: TemplateItem, itemIndex: number, text: string | undefine
   return { itemIndex, item, text, actual: data ?? item.qty, error: error?.issues[0]?.message };
 }
 
-export function readCountSheet(items: readonly TemplateItem[], quantities: TypedQuantities): CountSheet {
+export function readCountSheet(
+  items: readonly TemplateItem[],
+  quantities: TypedQuantities,
+): CountSheet {
   const lines = items.map((item, itemIndex) => readLine(item, itemIndex, quantities[itemIndex]));
   return {
     lines,

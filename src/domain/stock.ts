@@ -18,7 +18,9 @@ function getExpiryTime(pack: PackRead): number {
 }
 
 export function sortByExpiry(packs: readonly PackRead[]): PackRead[] {
-  return [...packs].sort((first, second) => ((first.expiresAt ?? '') < (second.expiresAt ?? '') ? -1 : 1));
+  return [...packs].sort((first, second) =>
+    (first.expiresAt ?? '') < (second.expiresAt ?? '') ? -1 : 1,
+  );
 }
 
 /** Returns the pack of the same set and owner in `stock` that should leave before `pack`. */

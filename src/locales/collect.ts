@@ -30,7 +30,8 @@ export const en = {
   otherDepartment: 'Added, but it was dispatched to {{department}}',
   otherDepartmentHint: 'Check that the right department is chosen.',
   cameBackUsed: 'It came back used',
-  cameBackUsedScope: 'The records show {{name}}, {{barcode}}, as sterile in the store. This recalls the pack, opens a quality issue and puts it on the trolley.',
+  cameBackUsedScope:
+    'The records show {{name}}, {{barcode}}, as sterile in the store. This recalls the pack, opens a quality issue and puts it on the trolley.',
   recallAndCollect: 'Recall and collect',
   reasons: { notScanned: 'Left the store without a scan', emergency: 'Taken in an emergency' },
   noDepartments: 'There are no departments yet.',
@@ -66,7 +67,8 @@ export const zh: Translation<typeof en> = {
   otherDepartment: '已添加，但该包曾发放至{{department}}',
   otherDepartmentHint: '请确认所选科室是否正确。',
   cameBackUsed: '该包已使用后退回',
-  cameBackUsedScope: '记录显示{{name}}（{{barcode}}）仍是库内无菌包。此操作将召回该包、登记质量问题并加入本次回收。',
+  cameBackUsedScope:
+    '记录显示{{name}}（{{barcode}}）仍是库内无菌包。此操作将召回该包、登记质量问题并加入本次回收。',
   recallAndCollect: '召回并回收',
   reasons: { notScanned: '出库时未扫码', emergency: '紧急取用' },
   noDepartments: '还没有科室。',

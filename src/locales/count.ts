@@ -23,7 +23,12 @@ export const en = {
   reportDamage: 'Report damage',
   noteRequired: 'Add a note to confirm a count that differs.',
   damageNoteRequired: 'Add a note that says what is damaged.',
-  reasons: { notReturned: 'Not returned', inRepair: 'Out for repair', bent: 'Bent or broken', corroded: 'Corroded' },
+  reasons: {
+    notReturned: 'Not returned',
+    inRepair: 'Out for repair',
+    bent: 'Bent or broken',
+    corroded: 'Corroded',
+  },
   opensIssue: 'Confirming opens a quality issue.',
   allPresent: 'All present',
   confirm: 'Confirm count',

@@ -23,7 +23,15 @@ export const en = {
   otherOwnerHint: 'Remove it unless it is meant as a loan.',
   olderStock: 'Added, but older stock should go first',
   olderStockHint: '{{name}}, {{barcode}}, expires on {{date}}.',
-  note: { title: 'Delivery note', time: 'Dispatched', packs: 'Packs', sender: 'Dispatched by', set: 'Set', barcode: 'Barcode', expires: 'Expires' },
+  note: {
+    title: 'Delivery note',
+    time: 'Dispatched',
+    packs: 'Packs',
+    sender: 'Dispatched by',
+    set: 'Set',
+    barcode: 'Barcode',
+    expires: 'Expires',
+  },
   stock: {
     title: 'Stock',
     firstExpiry: 'First expiry {{date}}',
@@ -53,7 +61,15 @@ export const zh: Translation<typeof en> = {
   otherOwnerHint: '如非借用，请将其移除。',
   olderStock: '已添加，但应先发更早到期的包',
   olderStockHint: '{{name}}（{{barcode}}）将于 {{date}} 过期。',
-  note: { title: '无菌物品发放单', time: '发放时间', packs: '包数', sender: '发放人', set: '器械包', barcode: '条码', expires: '失效时间' },
+  note: {
+    title: '无菌物品发放单',
+    time: '发放时间',
+    packs: '包数',
+    sender: '发放人',
+    set: '器械包',
+    barcode: '条码',
+    expires: '失效时间',
+  },
   stock: {
     title: '库存',
     firstExpiry: '最早 {{date}} 失效',

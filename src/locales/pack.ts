@@ -41,6 +41,12 @@ export const en = {
   reprintHint: 'Destroy the old label, so that only one pack carries this code.',
   reprintOrRewash: 'Options',
   rewash: 'Rewash',
+  rewashScope: '{{name}}, {{barcode}}, goes back to Wash.',
+  rewashWhy: 'Why?',
+  rewashReason: { soiled: 'Soil found', torn: 'Wrap torn', expired: 'Expired' },
+  rewashOpensIssue: 'This opens a contamination issue.',
+  rewashSubmit: 'Send back to Wash',
+  rewashSaved: '{{name}} goes back to Wash',
   label: { title: 'Pack labels', packed: 'Packed {{date}}', expires: 'Expires at {{time}} on' },
 };
 
@@ -81,5 +87,11 @@ export const zh: Translation<typeof en> = {
   reprintHint: '请销毁旧标签，确保只有一个包使用此条码。',
   reprintOrRewash: '更多操作',
   rewash: '返洗',
+  rewashScope: '{{name}}（{{barcode}}）将退回清洗。',
+  rewashWhy: '原因',
+  rewashReason: { soiled: '发现污渍', torn: '包装破损', expired: '已过期' },
+  rewashOpensIssue: '将登记一项污染问题。',
+  rewashSubmit: '退回清洗',
+  rewashSaved: '{{name}}已退回清洗',
   label: { title: '包标签', packed: '包装 {{date}}', expires: '失效时间 {{time}}' },
 };

@@ -1,5 +1,9 @@
 import type { PackRead } from '@/generated/api';
-import { buildPackLabels, buildRoutingTickets, type LabelContext } from '@/lib/documents/packLabels';
+import {
+  buildPackLabels,
+  buildRoutingTickets,
+  type LabelContext,
+} from '@/lib/documents/packLabels';
 import { useSession } from '@/security/useSession';
 
 import { useDocuments } from './documents';
@@ -28,6 +32,7 @@ export function useLabelPrinter(): LabelPrinter {
 
   return {
     printLabels: (barcodes) => void printDocument(buildPackLabels(findPacks(barcodes), context)),
-    printRoutingTickets: (barcodes) => void printDocument(buildRoutingTickets(findPacks(barcodes), context)),
+    printRoutingTickets: (barcodes) =>
+      void printDocument(buildRoutingTickets(findPacks(barcodes), context)),
   };
 }

@@ -28,7 +28,11 @@ export function DepartmentField({ extraOption, ...props }: DepartmentFieldProps)
       <Banner
         tone={props.error ? 'red' : 'blue'}
         message={t(isAdmin ? 'collect.noDepartments' : 'collect.noDepartmentsAskAdmin')}
-        action={isAdmin ? { label: t('common.add'), onPress: () => navigation.navigate('Departments') } : undefined}
+        action={
+          isAdmin
+            ? { label: t('common.add'), onPress: () => navigation.navigate('Departments') }
+            : undefined
+        }
       />
     );
   }

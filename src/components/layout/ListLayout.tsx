@@ -14,6 +14,8 @@ interface ListLayoutProps<Item> {
   top?: ReactNode;
   /** The list's `CardHeader`. */
   header?: ReactNode;
+  /** A change of it scrolls the list back to its start. */
+  listKey?: string;
   items: readonly Item[];
   getKey(item: Item, index: number): string;
   renderItem(item: Item, index: number): ReactElement;
@@ -58,6 +60,7 @@ function WideListLayout<Item>(props: ListLayoutProps<Item>): ReactElement {
           ) : (
             <View style={[styles.fill, !header && styles.withoutTopDivider]}>
               <FlashList
+                key={props.listKey}
                 {...getListProps(props)}
                 renderItem={({ item, index }) => renderItem(item, index)}
               />
@@ -90,6 +93,7 @@ function NarrowListLayout<Item>(props: ListLayoutProps<Item>): ReactElement {
         </Stack>
       ) : null}
       <FlashList
+        key={props.listKey}
         {...getListProps(props)}
         contentContainerStyle={{ ...pagePadding, paddingTop: top ? 0 : spacing.lg }}
         renderItem={({ item, index }) => (

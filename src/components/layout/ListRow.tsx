@@ -12,6 +12,7 @@ import { Touchable } from '../controls/Touchable';
 export interface ListRowProps {
   title: string;
   subtitle?: ReactNode;
+  subtitleLineCount?: number;
   leading?: ReactNode;
   /** Chips or values. They are part of the row's touch target. */
   trailing?: ReactNode;
@@ -20,6 +21,8 @@ export interface ListRowProps {
   onPress?(): void;
   hasChevron?: boolean;
   isSelected?: boolean;
+  /** Gives a pressable row the role of a checkbox. */
+  isChecked?: boolean;
   /** Tints the row. */
   tone?: Tone;
 }
@@ -38,7 +41,11 @@ export function ListRow(props: ListRowProps): ReactElement {
         <Text variant="bodyStrong" numberOfLines={2}>
           {title}
         </Text>
-        {subtitle ? <Text variant="small">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="small" numberOfLines={props.subtitleLineCount}>
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       {trailing}
       {hasChevron && <Icon name="chevron-right" />}
@@ -53,7 +60,12 @@ export function ListRow(props: ListRowProps): ReactElement {
       ]}
     >
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={contentStyle}>
+        <Touchable
+          role={props.isChecked === undefined ? 'button' : 'checkbox'}
+          aria-checked={props.isChecked}
+          onPress={() => onPress()}
+          style={contentStyle}
+        >
           {content}
         </Touchable>
       ) : (

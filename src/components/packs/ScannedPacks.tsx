@@ -45,7 +45,7 @@ export function ScannedPackRow({
           icon="close"
           color="muted"
           label={t('common.remove', { name: pack.name })}
-          onPress={() => list.removePack(pack)}
+          onPress={() => list.removePacks([pack])}
         />
       }
     />

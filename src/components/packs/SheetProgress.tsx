@@ -21,7 +21,9 @@ export function SheetProgress({ label, value, total, tone }: SheetProgressProps)
       <Text variant="overline">{label}</Text>
       <Row gap="sm" align="baseline">
         <Text variant="figure">{value}</Text>
-        <Text variant="heading" color="muted">{t('count.ofTotal', { total })}</Text>
+        <Text variant="heading" color="muted">
+          {t('count.ofTotal', { total })}
+        </Text>
       </Row>
       <ProgressBar fraction={value / total} tone={tone} />
     </Stack>

@@ -15,7 +15,9 @@ export function TemplatesEmptyState(): ReactElement {
       icon="clipboard-list-outline"
       title={t('pack.noTemplates')}
       message={t(isAdmin ? 'pack.noTemplatesHint' : 'pack.noTemplatesAskAdmin')}
-      action={isAdmin && { label: t('pack.addTemplate'), onPress: () => navigation.navigate('Templates') }}
+      action={
+        isAdmin && { label: t('pack.addTemplate'), onPress: () => navigation.navigate('Templates') }
+      }
     />
   );
 }

@@ -28,7 +28,7 @@ export interface PackList extends ScanFeedback, Pick<PackListOptions, 'findRefus
   waitingPacks: PackRead[];
   scanCode(code: string): void;
   addPacks(packs: readonly PackRead[]): void;
-  removePack(pack: PackRead): void;
+  removePacks(packs: readonly PackRead[]): void;
   clearPacks(): void;
   /** Why a listed pack can no longer be saved, because it or the form has changed since. */
   findProblem(pack: PackRead): ScanMessage | null;
@@ -99,8 +99,9 @@ export function usePackList(options: PackListOptions): PackList {
     addPacks,
     findProblem,
     findRefusal,
-    removePack(pack) {
-      draft.setValue(draft.getValue().filter((barcode) => barcode !== pack.barcode));
+    removePacks(removedPacks) {
+      const removedBarcodes = new Set(removedPacks.map((pack) => pack.barcode));
+      draft.setValue(draft.getValue().filter((barcode) => !removedBarcodes.has(barcode)));
       scanner.clearFeedback();
     },
     clearPacks() {

@@ -8,10 +8,10 @@ import { fixedColors, lightColors } from '@/theme/colors';
 import { radius } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
+import { CANVAS_HEIGHT, CANVAS_WIDTH, STROKE_WIDTH } from './strokes';
 import { Button } from '../controls/Button';
 import { Field } from '../controls/Field';
 import { Text } from '../controls/Text';
-import { CANVAS_HEIGHT, CANVAS_WIDTH, STROKE_WIDTH } from './strokes';
 
 const BASELINE_Y = 112;
 

@@ -22,7 +22,10 @@ export interface HandoverForm extends SignatureCapture {
 }
 
 /** The department, name and signature of a handover at Collect or Dispatch, stored as a draft. */
-export function useHandoverForm(draftName: string, schema: z.ZodType<HandoverInput, HandoverInput>): HandoverForm {
+export function useHandoverForm(
+  draftName: string,
+  schema: z.ZodType<HandoverInput, HandoverInput>,
+): HandoverForm {
   const form = useDraftForm(draftName, schema, EMPTY_HANDOVER);
   return {
     ...useSignatureCapture(),

@@ -77,11 +77,15 @@ export function buildPackLabels(packs: readonly PackRead[], context: LabelContex
   const { formatter, getDepartmentName, getStaffName } = context;
   const labels = packs.map((pack): LabelContent => {
     const { packedAt, expiresAt } = pack;
-    if (!packedAt || !expiresAt) throw new Error(`Pack ${pack.barcode} has no packedAt or expiresAt`);
+    if (!packedAt || !expiresAt)
+      throw new Error(`Pack ${pack.barcode} has no packedAt or expiresAt`);
     return {
       pack,
       subtitle: joinDetails(getDepartmentName(pack.ownerDeptId), pack.materialName),
-      flags: [pack.isImplant && i18n.t('terms.implant'), pack.isIncomplete && i18n.t('terms.incomplete')],
+      flags: [
+        pack.isImplant && i18n.t('terms.implant'),
+        pack.isIncomplete && i18n.t('terms.incomplete'),
+      ],
       facts: html`<div class="titles">
           <p>${i18n.t('pack.label.packed', { date: formatter.formatIsoDate(packedAt) })}</p>
           <p>${getStaffName(pack.packerId)} / ${getStaffName(pack.checkerId)}</p>
@@ -96,7 +100,10 @@ export function buildPackLabels(packs: readonly PackRead[], context: LabelContex
 }
 
 /** Tickets that travel with unlabelled sets from Collect to Pack. */
-export function buildRoutingTickets(packs: readonly PackRead[], context: LabelContext): HtmlDocument {
+export function buildRoutingTickets(
+  packs: readonly PackRead[],
+  context: LabelContext,
+): HtmlDocument {
   const title = i18n.t('collect.ticket.title');
   const tickets = packs.map((pack) => ({
     pack,

@@ -23,11 +23,20 @@ interface CameBackUsedDialogProps {
 }
 
 /** Recalls a pack that the records show in the store, so that it can be collected. */
-export function CameBackUsedDialog({ pack, onRecalled, onClose }: CameBackUsedDialogProps): ReactElement {
+export function CameBackUsedDialog({
+  pack,
+  onRecalled,
+  onClose,
+}: CameBackUsedDialogProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(schema), defaultValues: { note: '' } });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { note: '' },
+  });
   const mutation = useQueueMutation(async ({ note }: z.output<typeof schema>, recorder) => {
-    await recorder.recordEvents([{ type: 'recalled', barcode: pack.barcode, reason: 'came_back_used', note }]);
+    await recorder.recordEvents([
+      { type: 'recalled', barcode: pack.barcode, reason: 'came_back_used', note },
+    ]);
     onRecalled();
   });
   return (
@@ -35,10 +44,23 @@ export function CameBackUsedDialog({ pack, onRecalled, onClose }: CameBackUsedDi
       title={t('collect.cameBackUsed')}
       isForm
       onClose={onClose}
-      footer={<MainAction mutation={mutation} label={t('collect.recallAndCollect')} onPress={handleSubmit((values) => mutation.mutate(values))} />}
+      footer={
+        <MainAction
+          mutation={mutation}
+          label={t('collect.recallAndCollect')}
+          onPress={handleSubmit((values) => mutation.mutate(values))}
+        />
+      }
     >
-      <Text>{t('collect.cameBackUsedScope', { name: pack.name, barcode: formatBarcode(pack.barcode) })}</Text>
-      <FormNoteField control={control} name="note" label={t('common.note')} suggestions={[t('collect.reasons.notScanned'), t('collect.reasons.emergency')]} />
+      <Text>
+        {t('collect.cameBackUsedScope', { name: pack.name, barcode: formatBarcode(pack.barcode) })}
+      </Text>
+      <FormNoteField
+        control={control}
+        name="note"
+        label={t('common.note')}
+        suggestions={[t('collect.reasons.notScanned'), t('collect.reasons.emergency')]}
+      />
     </Dialog>
   );
 }

@@ -19,12 +19,18 @@ interface TemplatePickerProps {
 }
 
 /** Names a set without a label, and offers the packs that it could be, to keep its history whole. */
-export function TemplatePicker({ outstandingPacks, onPickPack, onPickTemplate, onClose }: TemplatePickerProps): ReactElement {
+export function TemplatePicker({
+  outstandingPacks,
+  onPickPack,
+  onPickTemplate,
+  onClose,
+}: TemplatePickerProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const templates = useActiveRecords('templates');
   const [template, setTemplate] = useState<TemplateRead | null>(null);
-  const listCandidates = ({ id }: TemplateRead) => outstandingPacks.filter((pack) => pack.templateId === id);
+  const listCandidates = ({ id }: TemplateRead) =>
+    outstandingPacks.filter((pack) => pack.templateId === id);
 
   if (template) {
     return (
@@ -37,7 +43,12 @@ export function TemplatePicker({ outstandingPacks, onPickPack, onPickTemplate, o
         onClose={onClose}
         footer={<Button label={t('collect.noMatch')} onPress={() => onPickTemplate(template)} />}
         renderItem={(pack) => (
-          <PackRow pack={pack} details={formatter.formatShortDate(pack.statusChangedAt)} trailing={<PackStatusChip status={pack.status} />} onPress={() => onPickPack(pack)} />
+          <PackRow
+            pack={pack}
+            details={formatter.formatShortDate(pack.statusChangedAt)}
+            trailing={<PackStatusChip status={pack.status} />}
+            onPress={() => onPickPack(pack)}
+          />
         )}
       />
     );

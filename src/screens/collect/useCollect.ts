@@ -5,7 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { type PackList, usePackList } from '@/components/scanning/usePackList';
 import type { ScanMessage } from '@/components/scanning/useScanFeedback';
-import { type HandoverForm, type HandoverInput, useHandoverForm } from '@/components/signature/useHandoverForm';
+import {
+  type HandoverForm,
+  type HandoverInput,
+  useHandoverForm,
+} from '@/components/signature/useHandoverForm';
 import { useDevice } from '@/device/DeviceContext';
 import type { ScanRefusal } from '@/domain/scanChecks';
 import type { PackRead } from '@/generated/api';
@@ -52,24 +56,38 @@ export function useCollect(): CollectStation {
   const [dialog, setDialog] = useState<CollectDialog | null>(null);
   const getDeptId = () => handover.form.getValues('deptId');
 
-  function describeLocation(pack: PackRead, titleKey: 'notInStore' | 'otherDepartment'): ScanMessage {
+  function describeLocation(
+    pack: PackRead,
+    titleKey: 'notInStore' | 'otherDepartment',
+  ): ScanMessage {
     const title = t(`collect.${titleKey}`, { department: getDepartmentName(pack.deptId) });
     return { title, message: list.describePack(pack, t(`collect.${titleKey}Hint`)) };
   }
 
   function extendRefusal({ problem, pack }: ScanRefusal): ScanMessage | null {
     if (problem === 'unknown' || problem === 'foreign_code') {
-      return { action: { label: t('collect.chooseSet'), onPress: () => setDialog({ kind: 'templates' }) } };
+      return {
+        action: { label: t('collect.chooseSet'), onPress: () => setDialog({ kind: 'templates' }) },
+      };
     }
     if (problem !== 'state' || pack.status !== 'sterile') return null;
-    return { action: { label: t('collect.cameBackUsed'), onPress: () => setDialog({ kind: 'cameBackUsed', pack }) } };
+    return {
+      action: {
+        label: t('collect.cameBackUsed'),
+        onPress: () => setDialog({ kind: 'cameBackUsed', pack }),
+      },
+    };
   }
 
   const list: PackList = usePackList({
     station: 'collect',
     extendRefusal,
-    findRefusal: (pack) => (pack.deptId && getDeptId() === CENTER_STORE ? describeLocation(pack, 'notInStore') : null),
-    findWarning: (pack) => (pack.deptId && getDeptId() && pack.deptId !== getDeptId() ? describeLocation(pack, 'otherDepartment') : null),
+    findRefusal: (pack) =>
+      pack.deptId && getDeptId() === CENTER_STORE ? describeLocation(pack, 'notInStore') : null,
+    findWarning: (pack) =>
+      pack.deptId && getDeptId() && pack.deptId !== getDeptId()
+        ? describeLocation(pack, 'otherDepartment')
+        : null,
     onAdd(pack) {
       // A recalled pack with no recorded dispatch may be in the store or on a ward.
       const deptId = pack.deptId ?? (pack.status === 'expired' ? CENTER_STORE : null);
@@ -89,27 +107,29 @@ export function useCollect(): CollectStation {
     ];
   }
 
-  const mutation = useQueueMutation(async ({ deptId, counterpartName }: HandoverInput, recorder) => {
-    const sets = listCollectedSets();
-    const signature = deptId === CENTER_STORE ? null : await handover.captureSignature();
-    const barcodes = await engine.barcodes.allocateBarcodes(sets.length);
-    const events = sets.map(({ templateRevisionId, previousBarcode }, index): EventDraft => ({
-      type: 'collected',
-      barcode: barcodes[index] as string,
-      newPack: { id: createUuid(), templateRevisionId },
-      previousBarcode,
-      ...(signature && { deptId, counterpartName, signatureMediaId: signature.id }),
-    }));
-    await recorder.recordEvents(events, signature ? [signature] : []);
-    if (printsTickets.value && unlabelled.setCount > 0) {
-      printRoutingTickets(barcodes.slice(list.packs.length));
-    }
-    list.removePacks(list.packs);
-    unlabelled.clearSets();
-    handover.resetForm();
-    showToast(t('collect.saved', { count: sets.length }));
-    navigation.goBack();
-  });
+  const mutation = useQueueMutation(
+    async ({ deptId, counterpartName }: HandoverInput, recorder) => {
+      const sets = listCollectedSets();
+      const signature = deptId === CENTER_STORE ? null : await handover.captureSignature();
+      const barcodes = await engine.barcodes.allocateBarcodes(sets.length);
+      const events = sets.map(({ templateRevisionId, previousBarcode }, index): EventDraft => ({
+        type: 'collected',
+        barcode: barcodes[index] as string,
+        newPack: { id: createUuid(), templateRevisionId },
+        previousBarcode,
+        ...(signature && { deptId, counterpartName, signatureMediaId: signature.id }),
+      }));
+      await recorder.recordEvents(events, signature ? [signature] : []);
+      if (printsTickets.value && unlabelled.setCount > 0) {
+        printRoutingTickets(barcodes.slice(list.packs.length));
+      }
+      list.removePacks(list.packs);
+      unlabelled.clearSets();
+      handover.resetForm();
+      showToast(t('collect.saved', { count: sets.length }));
+      navigation.goBack();
+    },
+  );
 
   const submitCollection = handover.form.handleSubmit(
     (values) => {
@@ -122,5 +142,14 @@ export function useCollect(): CollectStation {
     () => showToast(t('collect.completeHandover')),
   );
 
-  return { list, unlabelled, handover, printsTickets, dialog, setDialog, mutation, submitCollection };
+  return {
+    list,
+    unlabelled,
+    handover,
+    printsTickets,
+    dialog,
+    setDialog,
+    mutation,
+    submitCollection,
+  };
 }

@@ -21,7 +21,12 @@ export function CountForm({ station }: { station: CountStation }): ReactElement 
       : [t('count.reasons.notReturned'), t('count.reasons.inRepair')];
   return (
     <>
-      <SheetProgress label={t('count.instrumentsCounted')} value={sheet.actualTotal} total={sheet.expectedTotal} tone={hasDifferences ? 'amber' : 'green'} />
+      <SheetProgress
+        label={t('count.instrumentsCounted')}
+        value={sheet.actualTotal}
+        total={sheet.expectedTotal}
+        tone={hasDifferences ? 'amber' : 'green'}
+      />
       {problem ? (
         <>
           <ChoiceField
@@ -29,7 +34,10 @@ export function CountForm({ station }: { station: CountStation }): ReactElement 
             value={problem}
             onChange={(value) => updateDraft({ problem: value === 'damaged' ? value : null })}
             options={[
-              { value: 'missing_item', label: t(hasDifferences ? 'count.problemMissing' : 'count.problemNone') },
+              {
+                value: 'missing_item',
+                label: t(hasDifferences ? 'count.problemMissing' : 'count.problemNone'),
+              },
               { value: 'damaged', label: t('count.problemDamaged') },
             ]}
           />
@@ -38,17 +46,29 @@ export function CountForm({ station }: { station: CountStation }): ReactElement 
             value={note}
             onChange={(value) => updateDraft({ note: value })}
             maxLength={LIMITS.maxNoteLength}
-            error={note.trim() ? undefined : t(hasDifferences ? 'count.noteRequired' : 'count.damageNoteRequired')}
+            error={
+              note.trim()
+                ? undefined
+                : t(hasDifferences ? 'count.noteRequired' : 'count.damageNoteRequired')
+            }
             suggestions={suggestions}
           />
         </>
       ) : (
         <>
           <SetPhoto templateId={pack?.templateId} />
-          <Button icon="alert-outline" label={t('count.reportDamage')} onPress={() => updateDraft({ problem: 'damaged' })} />
+          <Button
+            icon="alert-outline"
+            label={t('count.reportDamage')}
+            onPress={() => updateDraft({ problem: 'damaged' })}
+          />
         </>
       )}
-      <AttachmentField value={station.attachments} onChange={station.setAttachments} kinds={['photo', 'video']} />
+      <AttachmentField
+        value={station.attachments}
+        onChange={station.setAttachments}
+        kinds={['photo', 'video']}
+      />
     </>
   );
 }

@@ -17,25 +17,52 @@ export function CountColumnTitles(): ReactElement {
   const { t } = useTranslation();
   return (
     <Row gap="xs">
-      <Text variant="overline" align="center" style={styles.expected}>{t('count.expected')}</Text>
-      <Text variant="overline" align="center" style={styles.counted}>{t('count.counted')}</Text>
+      <Text variant="overline" align="center" style={styles.expected}>
+        {t('count.expected')}
+      </Text>
+      <Text variant="overline" align="center" style={styles.counted}>
+        {t('count.counted')}
+      </Text>
     </Row>
   );
 }
 
-export function CountRow({ line, onChange }: { line: SheetLine; onChange(text: string): void }): ReactElement {
+export function CountRow({
+  line,
+  onChange,
+}: {
+  line: SheetLine;
+  onChange(text: string): void;
+}): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { item, text, actual, error } = line;
-  const details = joinDetails(item.specification, !isWide && t('count.expectedQuantity', { count: item.qty }));
+  const details = joinDetails(
+    item.specification,
+    !isWide && t('count.expectedQuantity', { count: item.qty }),
+  );
   const isAsExpected = !error && actual === item.qty;
   return (
     <ListRow
       title={item.name}
       subtitle={(details || !isAsExpected) && <SheetLineDetails line={line} details={details} />}
       tone={isAsExpected ? undefined : 'amber'}
-      trailing={isWide && <Text color="muted" align="center" style={styles.expected}>{item.qty}</Text>}
-      action={<Stepper label={item.name} value={text} onChange={onChange} max={LIMITS.maxQuantity} hasError={Boolean(error)} />}
+      trailing={
+        isWide && (
+          <Text color="muted" align="center" style={styles.expected}>
+            {item.qty}
+          </Text>
+        )
+      }
+      action={
+        <Stepper
+          label={item.name}
+          value={text}
+          onChange={onChange}
+          max={LIMITS.maxQuantity}
+          hasError={Boolean(error)}
+        />
+      }
     />
   );
 }

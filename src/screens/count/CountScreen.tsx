@@ -51,21 +51,38 @@ export function CountScreen(): ReactElement {
   const { pack, sheet } = station;
 
   function describePack({ ownerDeptId, statusChangedAt }: PackRead): string {
-    return joinDetails(getDepartmentName(ownerDeptId), formatter.formatRecentTime(statusChangedAt, now));
+    return joinDetails(
+      getDepartmentName(ownerDeptId),
+      formatter.formatRecentTime(statusChangedAt, now),
+    );
   }
 
   return (
     <Screen
       title={t('count.title')}
       subtitle={t('count.waiting', { count: waitingPacks.length })}
-      actions={pack && <HeaderAction icon="close" label={t('count.putBack')} onPress={station.closeSheet} />}
+      actions={
+        pack && (
+          <HeaderAction icon="close" label={t('count.putBack')} onPress={station.closeSheet} />
+        )
+      }
     >
       <ListLayout<SheetLine | PackRead>
         listKey={pack?.id}
-        top={<ScanField placeholder={t('count.scanPrompt')} onScan={station.scanCode} feedback={station.scanner.feedback} />}
+        top={
+          <ScanField
+            placeholder={t('count.scanPrompt')}
+            onScan={station.scanCode}
+            feedback={station.scanner.feedback}
+          />
+        }
         header={
           pack ? (
-            <CardHeader title={pack.name} subtitle={<BarcodeLine barcode={pack.barcode} details={describePack(pack)} />} action={isWide && <CountColumnTitles />} />
+            <CardHeader
+              title={pack.name}
+              subtitle={<BarcodeLine barcode={pack.barcode} details={describePack(pack)} />}
+              action={isWide && <CountColumnTitles />}
+            />
           ) : (
             <CardHeader title={t('count.worklist')} />
           )
@@ -85,7 +102,14 @@ export function CountScreen(): ReactElement {
             />
           )
         }
-        empty={<EmptyState icon="format-list-checks" tone="orange" title={t('count.empty')} message={t('count.emptyHint')} />}
+        empty={
+          <EmptyState
+            icon="format-list-checks"
+            tone="orange"
+            title={t('count.empty')}
+            message={t('count.emptyHint')}
+          />
+        }
         form={pack && <CountForm station={station} />}
         footer={pack && <ConfirmAction station={station} />}
       />

@@ -69,7 +69,11 @@ export function useCount(): CountStation {
     }
     openSheet(result.pack.barcode);
     // A set that is swapped out without a confirmation must not pass for counted.
-    const notice = pack && { tone: 'amber' as const, icon: 'alert-outline' as const, title: t('count.notConfirmed', { name: pack.name }) };
+    const notice = pack && {
+      tone: 'amber' as const,
+      icon: 'alert-outline' as const,
+      title: t('count.notConfirmed', { name: pack.name }),
+    };
     scanner.showFeedback('accepted', notice);
   }
 
@@ -77,7 +81,10 @@ export function useCount(): CountStation {
     const findings = problem && { differences: sheet.differences, problem, note: note.trim() };
     await recorder.recordEvents([{ type: 'counted', barcode, ...findings }], attachments);
     if (draft.getValue().barcode === barcode) openSheet('');
-    scanner.showFeedback('accepted', { title: t('count.saved', { name }), message: problem ? t('count.issueOpened') : undefined });
+    scanner.showFeedback('accepted', {
+      title: t('count.saved', { name }),
+      message: problem ? t('count.issueOpened') : undefined,
+    });
   });
 
   function confirmCount(): void {
@@ -95,7 +102,8 @@ export function useCount(): CountStation {
     attachments,
     mutation,
     scanCode,
-    setQuantity: (itemIndex, text) => updateDraft({ quantities: { ...draft.getValue().quantities, [itemIndex]: text } }),
+    setQuantity: (itemIndex, text) =>
+      updateDraft({ quantities: { ...draft.getValue().quantities, [itemIndex]: text } }),
     updateDraft,
     setAttachments,
     closeSheet: () => openSheet(''),

@@ -31,7 +31,10 @@ function DeliverySummary({ delivery }: { delivery: Delivery }): ReactElement {
     <EmptyState
       icon="check-circle-outline"
       tone="green"
-      title={t('dispatch.saved', { count: delivery.packs.length, department: delivery.departmentName })}
+      title={t('dispatch.saved', {
+        count: delivery.packs.length,
+        department: delivery.departmentName,
+      })}
       message={t('dispatch.savedHint', { name: delivery.receiverName })}
       action={{
         label: t('dispatch.printNote'),
@@ -51,7 +54,8 @@ export function DispatchScreen(): ReactElement {
 
   function describePack(pack: PackRead): string {
     return joinDetails(
-      pack.expiresAt && t('dispatch.validUntil', { date: formatter.formatShortDate(pack.expiresAt) }),
+      pack.expiresAt &&
+        t('dispatch.validUntil', { date: formatter.formatShortDate(pack.expiresAt) }),
       pack.isIncomplete && t('terms.incomplete'),
     );
   }
@@ -69,7 +73,13 @@ export function DispatchScreen(): ReactElement {
           ? t('dispatch.toDepartment', { department: getDepartmentName(handover.deptId) })
           : t('dispatch.inStore', { count: list.waitingPacks.length })
       }
-      actions={<HeaderAction icon="warehouse" label={t('dispatch.stock.title')} onPress={() => navigation.navigate('Stock')} />}
+      actions={
+        <HeaderAction
+          icon="warehouse"
+          label={t('dispatch.stock.title')}
+          onPress={() => navigation.navigate('Stock')}
+        />
+      }
     >
       <ListLayout
         top={<ScanField onScan={list.scanCode} feedback={list.feedback} />}
@@ -78,20 +88,34 @@ export function DispatchScreen(): ReactElement {
             list={list}
             title={t('dispatch.trolley')}
             listWorklist={listWorklist}
-            getDetails={(pack) => joinDetails(getDepartmentName(pack.ownerDeptId), describePack(pack))}
+            getDetails={(pack) =>
+              joinDetails(getDepartmentName(pack.ownerDeptId), describePack(pack))
+            }
           />
         }
         items={list.packs}
         getKey={(pack) => pack.id}
         renderItem={(pack) => {
           const owner = findOtherOwner(pack);
-          return <ScannedPackRow list={list} pack={pack} details={describePack(pack)} warning={owner && t('dispatch.otherOwner', { owner })} />;
+          return (
+            <ScannedPackRow
+              list={list}
+              pack={pack}
+              details={describePack(pack)}
+              warning={owner && t('dispatch.otherOwner', { owner })}
+            />
+          );
         }}
         empty={
           mutation.data ? (
             <DeliverySummary delivery={mutation.data} />
           ) : (
-            <EmptyState icon="truck-outline" tone="green" title={t('dispatch.empty')} message={t('dispatch.emptyHint')} />
+            <EmptyState
+              icon="truck-outline"
+              tone="green"
+              title={t('dispatch.empty')}
+              message={t('dispatch.emptyHint')}
+            />
           )
         }
         leadingForm={<HandoverDepartment handover={handover} label={t('terms.department')} />}
@@ -100,7 +124,9 @@ export function DispatchScreen(): ReactElement {
           <MainAction
             mutation={mutation}
             icon="truck-outline"
-            label={packCount ? t('dispatch.submit', { count: packCount }) : t('dispatch.submitNone')}
+            label={
+              packCount ? t('dispatch.submit', { count: packCount }) : t('dispatch.submitNone')
+            }
             isDisabled={packCount === 0}
             onPress={submitDispatch}
           />

@@ -28,11 +28,21 @@ function StockRow({ group, onPress }: { group: StockGroup; onPress(): void }): R
   return (
     <ListRow
       title={name}
-      subtitle={t('dispatch.stock.firstExpiry', { date: formatter.formatDate(packs[0]?.expiresAt ?? 0) })}
+      subtitle={t('dispatch.stock.firstExpiry', {
+        date: formatter.formatDate(packs[0]?.expiresAt ?? 0),
+      })}
       trailing={
         <>
-          {nearExpiryCount > 0 && <Chip tone="amber" icon="clock-alert-outline" label={isWide ? nearExpiryLabel : String(nearExpiryCount)} />}
-          <Text variant="heading" align="right" style={{ minWidth: 32 }}>{packs.length}</Text>
+          {nearExpiryCount > 0 && (
+            <Chip
+              tone="amber"
+              icon="clock-alert-outline"
+              label={isWide ? nearExpiryLabel : String(nearExpiryCount)}
+            />
+          )}
+          <Text variant="heading" align="right" style={{ minWidth: 32 }}>
+            {packs.length}
+          </Text>
         </>
       }
       hasChevron
@@ -51,11 +61,17 @@ export function StockScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [openGroup, setOpenGroup] = useState<StockGroup | null>(null);
   const groups = useMemo(
-    () => sortByName(groupStock(stock, now), i18n.language).sort((first, second) => second.nearExpiryCount - first.nearExpiryCount),
+    () =>
+      sortByName(groupStock(stock, now), i18n.language).sort(
+        (first, second) => second.nearExpiryCount - first.nearExpiryCount,
+      ),
     [stock, now, i18n.language],
   );
   return (
-    <Screen title={t('dispatch.stock.title')} subtitle={t('dispatch.inStore', { count: stock.length })}>
+    <Screen
+      title={t('dispatch.stock.title')}
+      subtitle={t('dispatch.inStore', { count: stock.length })}
+    >
       <ListLayout
         top={<SearchField value={query} onChange={setQuery} />}
         items={filterBySearch(groups, query, (group) => group.name)}
@@ -65,7 +81,12 @@ export function StockScreen(): ReactElement {
           query ? (
             <EmptyState icon="magnify" title={t('common.noMatches')} />
           ) : (
-            <EmptyState icon="warehouse" tone="green" title={t('dispatch.stock.empty')} message={t('dispatch.stock.emptyHint')} />
+            <EmptyState
+              icon="warehouse"
+              tone="green"
+              title={t('dispatch.stock.empty')}
+              message={t('dispatch.stock.emptyHint')}
+            />
           )
         }
       />
@@ -83,7 +104,9 @@ export function StockScreen(): ReactElement {
                 <Chip
                   tone={isNearExpiry(pack, now) ? 'amber' : 'neutral'}
                   icon={isNearExpiry(pack, now) ? 'clock-alert-outline' : undefined}
-                  label={t('dispatch.validUntil', { date: formatter.formatShortDate(pack.expiresAt ?? 0) })}
+                  label={t('dispatch.validUntil', {
+                    date: formatter.formatShortDate(pack.expiresAt ?? 0),
+                  })}
                 />
               }
               onPress={() => {

@@ -5,7 +5,11 @@ import { type PackList, usePackList } from '@/components/scanning/usePackList';
 import type { ScanMessage } from '@/components/scanning/useScanFeedback';
 import { signedHandoverSchema } from '@/components/signature/handoverSchema';
 import { buildSignatureDataUri } from '@/components/signature/strokes';
-import { type HandoverForm, type HandoverInput, useHandoverForm } from '@/components/signature/useHandoverForm';
+import {
+  type HandoverForm,
+  type HandoverInput,
+  useHandoverForm,
+} from '@/components/signature/useHandoverForm';
 import { formatBarcode } from '@/domain/barcodes';
 import { findOlderStock } from '@/domain/stock';
 import type { PackRead } from '@/generated/api';
@@ -44,17 +48,27 @@ export function useDispatch(): DispatchStation {
   function findRefusal(pack: PackRead): ScanMessage | null {
     const owner = findOtherOwner(pack);
     if (!owner || !departments.get(pack.ownerDeptId ?? '')?.isExternalClient) return null;
-    return { title: t('dispatch.wrongClient', { owner }), message: list.describePack(pack, t('dispatch.wrongClientHint')) };
+    return {
+      title: t('dispatch.wrongClient', { owner }),
+      message: list.describePack(pack, t('dispatch.wrongClientHint')),
+    };
   }
 
   function findWarning(pack: PackRead): ScanMessage | null {
     const owner = findOtherOwner(pack);
     if (owner) {
-      return { title: t('dispatch.otherOwnerAdded', { owner }), message: list.describePack(pack, t('dispatch.otherOwnerHint')) };
+      return {
+        title: t('dispatch.otherOwnerAdded', { owner }),
+        message: list.describePack(pack, t('dispatch.otherOwnerHint')),
+      };
     }
     const olderPack = findOlderStock(pack, list.waitingPacks);
     if (!olderPack?.expiresAt) return null;
-    const values = { name: pack.name, barcode: formatBarcode(olderPack.barcode), date: formatter.formatDate(olderPack.expiresAt) };
+    const values = {
+      name: pack.name,
+      barcode: formatBarcode(olderPack.barcode),
+      date: formatter.formatDate(olderPack.expiresAt),
+    };
     return { title: t('dispatch.olderStock'), message: t('dispatch.olderStockHint', values) };
   }
 
@@ -63,28 +77,37 @@ export function useDispatch(): DispatchStation {
     findRefusal,
     findWarning,
     onAdd(pack) {
-      if (!form.getValues('deptId') && pack.ownerDeptId) handover.selectDepartment(pack.ownerDeptId);
+      if (!form.getValues('deptId') && pack.ownerDeptId)
+        handover.selectDepartment(pack.ownerDeptId);
     },
   });
 
-  const mutation = useQueueMutation(async ({ deptId, counterpartName, strokes }: HandoverInput, recorder) => {
-    const { packs } = list;
-    const signature = await handover.captureSignature();
-    await recorder.recordEvents(
-      packs.map(({ barcode }) => ({ type: 'dispatched', barcode, deptId, counterpartName, signatureMediaId: signature.id })),
-      [signature],
-    );
-    list.removePacks(packs);
-    handover.resetForm();
-    return {
-      departmentName: getDepartmentName(deptId),
-      senderName: user.displayName,
-      receiverName: counterpartName,
-      signatureDataUri: buildSignatureDataUri(strokes),
-      time: engine.clock.getCurrentTime(),
-      packs,
-    };
-  });
+  const mutation = useQueueMutation(
+    async ({ deptId, counterpartName, strokes }: HandoverInput, recorder) => {
+      const { packs } = list;
+      const signature = await handover.captureSignature();
+      await recorder.recordEvents(
+        packs.map(({ barcode }) => ({
+          type: 'dispatched',
+          barcode,
+          deptId,
+          counterpartName,
+          signatureMediaId: signature.id,
+        })),
+        [signature],
+      );
+      list.removePacks(packs);
+      handover.resetForm();
+      return {
+        departmentName: getDepartmentName(deptId),
+        senderName: user.displayName,
+        receiverName: counterpartName,
+        signatureDataUri: buildSignatureDataUri(strokes),
+        time: engine.clock.getCurrentTime(),
+        packs,
+      };
+    },
+  );
 
   const submitDispatch = form.handleSubmit(
     (values) => list.validatePacks() && mutation.mutate(values),

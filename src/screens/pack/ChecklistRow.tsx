@@ -20,7 +20,11 @@ export function ChecklistRow({ line, bench }: { line: SheetLine; bench: PackBenc
   return (
     <ListRow
       title={item.name}
-      subtitle={(item.specification || isShort) && <SheetLineDetails line={line} details={item.specification ?? ''} />}
+      subtitle={
+        (item.specification || isShort) && (
+          <SheetLineDetails line={line} details={item.specification ?? ''} />
+        )
+      }
       tone={isShort ? 'amber' : undefined}
       leading={<CheckMark isChecked={isChecked} />}
       trailing={<Text variant="heading">× {actual}</Text>}
@@ -28,8 +32,21 @@ export function ChecklistRow({ line, bench }: { line: SheetLine; bench: PackBenc
       onPress={() => bench.toggleLine(itemIndex)}
       action={
         <Row gap="none">
-          {isShort && <IconButton icon="plus-circle-outline" color="muted" label={t('common.increase', { name: item.name })} onPress={() => changeBy(1)} />}
-          <IconButton icon="minus-circle-outline" color="muted" label={t('common.decrease', { name: item.name })} isDisabled={actual === 0} onPress={() => changeBy(-1)} />
+          {isShort && (
+            <IconButton
+              icon="plus-circle-outline"
+              color="muted"
+              label={t('common.increase', { name: item.name })}
+              onPress={() => changeBy(1)}
+            />
+          )}
+          <IconButton
+            icon="minus-circle-outline"
+            color="muted"
+            label={t('common.decrease', { name: item.name })}
+            isDisabled={actual === 0}
+            onPress={() => changeBy(-1)}
+          />
         </Row>
       }
     />

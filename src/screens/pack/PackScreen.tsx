@@ -38,7 +38,11 @@ function TemplateRow({ entry, onPress }: { entry: TemplateEntry; onPress(): void
       title={template.name}
       subtitle={itemNames}
       subtitleLineCount={1}
-      trailing={washedCount > 0 && <Chip tone="blue" label={t('pack.washedCount', { count: washedCount })} />}
+      trailing={
+        washedCount > 0 && (
+          <Chip tone="blue" label={t('pack.washedCount', { count: washedCount })} />
+        )
+      }
       hasChevron
       onPress={onPress}
     />
@@ -51,8 +55,12 @@ function PackAction({ bench, packForm }: { bench: PackBench; packForm: PackForm 
   const untickedCount = bench.sheet.lines.length - bench.tickedIndexes.length;
   return (
     <>
-      {untickedCount > 0 && <Text variant="small">{t('pack.linesToTick', { count: untickedCount })}</Text>}
-      {bench.source === 'washed' && packCount === 0 && <Text variant="small">{t('pack.chooseWashed')}</Text>}
+      {untickedCount > 0 && (
+        <Text variant="small">{t('pack.linesToTick', { count: untickedCount })}</Text>
+      )}
+      {bench.source === 'washed' && packCount === 0 && (
+        <Text variant="small">{t('pack.chooseWashed')}</Text>
+      )}
       <MainAction
         mutation={mutation}
         icon="printer-outline"
@@ -86,33 +94,71 @@ export function PackScreen(): ReactElement {
     <Screen
       title={t('pack.title')}
       subtitle={t('pack.waiting', { count: bench.washedPacks.length })}
-      actions={revision && <HeaderAction icon="close" label={t('count.putBack')} onPress={putBack} />}
+      actions={
+        revision && <HeaderAction icon="close" label={t('count.putBack')} onPress={putBack} />
+      }
     >
       <ListLayout<SheetLine | TemplateEntry>
         listKey={revision?.id}
-        top={<ScanField placeholder={t('pack.scanPrompt')} onScan={bench.scanCode} feedback={bench.scanner.feedback} />}
+        top={
+          <ScanField
+            placeholder={t('pack.scanPrompt')}
+            onScan={bench.scanCode}
+            feedback={bench.scanner.feedback}
+          />
+        }
         header={
           revision ? (
-            <CardHeader title={revision.name} subtitle={t('common.instrumentCount', { count: revision.instrumentCount })} badge={revision.isImplant && <Chip tone="amber" label={t('terms.implant')} />} />
+            <CardHeader
+              title={revision.name}
+              subtitle={t('common.instrumentCount', { count: revision.instrumentCount })}
+              badge={revision.isImplant && <Chip tone="amber" label={t('terms.implant')} />}
+            />
           ) : (
-            <CardHeader title={t('pack.sets')} action={<SearchField value={query} onChange={setQuery} style={styles.search} />} />
+            <CardHeader
+              title={t('pack.sets')}
+              action={<SearchField value={query} onChange={setQuery} style={styles.search} />}
+            />
           )
         }
         items={revision ? sheet.lines : templateEntries}
         getKey={(item) => ('template' in item ? item.template.id : String(item.itemIndex))}
         renderItem={(item) =>
-          'template' in item ? <TemplateRow entry={item} onPress={() => bench.selectTemplate(item.template)} /> : <ChecklistRow line={item} bench={bench} />
+          'template' in item ? (
+            <TemplateRow entry={item} onPress={() => bench.selectTemplate(item.template)} />
+          ) : (
+            <ChecklistRow line={item} bench={bench} />
+          )
         }
-        empty={query ? <EmptyState icon="magnify" title={t('common.noMatches')} /> : <TemplatesEmptyState />}
+        empty={
+          query ? (
+            <EmptyState icon="magnify" title={t('common.noMatches')} />
+          ) : (
+            <TemplatesEmptyState />
+          )
+        }
         leadingForm={
           revision && (
             <>
-              {isWide && <SheetProgress label={t('pack.linesTicked')} value={tickedIndexes.length} total={sheet.lines.length} tone={isComplete ? 'green' : 'blue'} />}
+              {isWide && (
+                <SheetProgress
+                  label={t('pack.linesTicked')}
+                  value={tickedIndexes.length}
+                  total={sheet.lines.length}
+                  tone={isComplete ? 'green' : 'blue'}
+                />
+              )}
               <SourceFields bench={bench} packForm={packForm} onRewash={setRewashPack} />
             </>
           )
         }
-        form={revision ? <WrappingFields bench={bench} packForm={packForm} /> : <RecentPacks onOpen={setWrappedPack} />}
+        form={
+          revision ? (
+            <WrappingFields bench={bench} packForm={packForm} />
+          ) : (
+            <RecentPacks onOpen={setWrappedPack} />
+          )
+        }
         footer={revision && <PackAction bench={bench} packForm={packForm} />}
       />
       {wrappedPack && (
@@ -125,9 +171,17 @@ export function PackScreen(): ReactElement {
           }}
         />
       )}
-      {rewashPack && <RewashDialog pack={rewashPack} onSaved={() => bench.removePack(rewashPack.barcode)} onClose={() => setRewashPack(null)} />}
+      {rewashPack && (
+        <RewashDialog
+          pack={rewashPack}
+          onSaved={() => bench.removePack(rewashPack.barcode)}
+          onClose={() => setRewashPack(null)}
+        />
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ search: { width: '55%', maxWidth: 280, marginVertical: spacing.sm } });
+const styles = StyleSheet.create({
+  search: { width: '55%', maxWidth: 280, marginVertical: spacing.sm },
+});

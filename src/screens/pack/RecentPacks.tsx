@@ -24,11 +24,20 @@ export function RecentPacks({ onOpen }: { onOpen(pack: PackRead): void }): React
       <Text variant="overline">{t('pack.recent')}</Text>
       {packs.length === 0 && <Text variant="small">{t('pack.recentEmpty')}</Text>}
       {packs.map((pack) => (
-        <Touchable key={pack.id} onPress={() => onOpen(pack)} style={{ flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm }}>
+        <Touchable
+          key={pack.id}
+          onPress={() => onOpen(pack)}
+          style={{ flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm }}
+        >
           <Stack gap="none" isFlexible>
-            <Text variant="bodyStrong" numberOfLines={1}>{pack.name}</Text>
+            <Text variant="bodyStrong" numberOfLines={1}>
+              {pack.name}
+            </Text>
             <Text variant="small">
-              <BarcodeLine barcode={pack.barcode} details={formatter.formatRecentTime(pack.statusChangedAt, now)} />
+              <BarcodeLine
+                barcode={pack.barcode}
+                details={formatter.formatRecentTime(pack.statusChangedAt, now)}
+              />
             </Text>
           </Stack>
           <Icon name="printer-outline" />

@@ -29,7 +29,9 @@ function WashedPackFields({ bench, onRewash }: SourceFieldsProps): ReactElement 
   const getDepartmentName = useDepartmentName();
   const { byBarcode } = usePacks();
   const [isPicking, setIsPicking] = useState(false);
-  const otherPacks = bench.washedPacks.filter((pack) => pack.templateId === bench.templateId && !bench.barcodes.includes(pack.barcode));
+  const otherPacks = bench.washedPacks.filter(
+    (pack) => pack.templateId === bench.templateId && !bench.barcodes.includes(pack.barcode),
+  );
   return (
     <Stack gap="none">
       {bench.barcodes
@@ -40,11 +42,24 @@ function WashedPackFields({ bench, onRewash }: SourceFieldsProps): ReactElement 
               <BarcodeLine barcode={pack.barcode} details={getDepartmentName(pack.ownerDeptId)} />
             </Text>
             <Button variant="link" label={t('pack.rewash')} onPress={() => onRewash(pack)} />
-            <IconButton icon="close" color="muted" label={t('common.remove', { name: formatBarcode(pack.barcode) })} onPress={() => bench.removePack(pack.barcode)} />
+            <IconButton
+              icon="close"
+              color="muted"
+              label={t('common.remove', { name: formatBarcode(pack.barcode) })}
+              onPress={() => bench.removePack(pack.barcode)}
+            />
           </Row>
         ))}
-      {otherPacks.length > 0 && <Button icon="plus" label={t('pack.pickWashed', { count: otherPacks.length })} onPress={() => setIsPicking(true)} />}
-      {otherPacks.length + bench.barcodes.length === 0 && <Text variant="small">{t('pack.noneWashed')}</Text>}
+      {otherPacks.length > 0 && (
+        <Button
+          icon="plus"
+          label={t('pack.pickWashed', { count: otherPacks.length })}
+          onPress={() => setIsPicking(true)}
+        />
+      )}
+      {otherPacks.length + bench.barcodes.length === 0 && (
+        <Text variant="small">{t('pack.noneWashed')}</Text>
+      )}
       {isPicking && (
         <PickerDialog
           title={t('pack.source.washed')}
@@ -72,12 +87,28 @@ function NewStockFields({ packForm }: SourceFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { form, packCountError } = packForm;
   const newPackCount = useWatch({ control: form.control, name: 'newPackCount' });
-  const owners = useActiveRecords('departments').map(({ id, name }) => ({ value: id, label: name }));
+  const owners = useActiveRecords('departments').map(({ id, name }) => ({
+    value: id,
+    label: name,
+  }));
   return (
     <Row align="flex-start">
-      <FormSelectField control={form.control} name="ownerId" label={t('pack.owner')} options={[{ value: CENTER_OWNER, label: t('terms.centerStock') }, ...owners]} style={{ flex: 1 }} />
+      <FormSelectField
+        control={form.control}
+        name="ownerId"
+        label={t('pack.owner')}
+        options={[{ value: CENTER_OWNER, label: t('terms.centerStock') }, ...owners]}
+        style={{ flex: 1 }}
+      />
       <Field label={t('pack.packCount')} error={packCountError} style={{ width: STEPPER_WIDTH }}>
-        <Stepper label={t('pack.packCount')} value={newPackCount} onChange={(text) => form.setValue('newPackCount', text)} min={1} max={MAX_NEW_PACKS} hasError={Boolean(packCountError)} />
+        <Stepper
+          label={t('pack.packCount')}
+          value={newPackCount}
+          onChange={(text) => form.setValue('newPackCount', text)}
+          min={1}
+          max={MAX_NEW_PACKS}
+          hasError={Boolean(packCountError)}
+        />
       </Field>
     </Row>
   );

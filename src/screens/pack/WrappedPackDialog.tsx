@@ -17,7 +17,11 @@ interface WrappedPackDialogProps {
   onClose(): void;
 }
 
-export function WrappedPackDialog({ pack, onRewash, onClose }: WrappedPackDialogProps): ReactElement {
+export function WrappedPackDialog({
+  pack,
+  onRewash,
+  onClose,
+}: WrappedPackDialogProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { printLabels } = useLabelPrinter();
@@ -33,8 +37,15 @@ export function WrappedPackDialog({ pack, onRewash, onClose }: WrappedPackDialog
       onClose={onClose}
       footer={
         <>
-          <Button variant="primary" icon="printer-outline" label={t('pack.reprint')} onPress={reprintLabel} />
-          {pack.status === 'packed' && !pack.currentLoadId && <Button icon="dishwasher" label={t('pack.rewash')} onPress={onRewash} />}
+          <Button
+            variant="primary"
+            icon="printer-outline"
+            label={t('pack.reprint')}
+            onPress={reprintLabel}
+          />
+          {pack.status === 'packed' && !pack.currentLoadId && (
+            <Button icon="dishwasher" label={t('pack.rewash')} onPress={onRewash} />
+          )}
         </>
       }
     >
@@ -42,7 +53,9 @@ export function WrappedPackDialog({ pack, onRewash, onClose }: WrappedPackDialog
         <PackStatusChip status={pack.status} />
       </DetailRow>
       <DetailRow label={t('pack.material')}>{pack.materialName}</DetailRow>
-      <DetailRow label={t('dispatch.note.expires')}>{pack.expiresAt && formatter.formatDateTime(pack.expiresAt)}</DetailRow>
+      <DetailRow label={t('dispatch.note.expires')}>
+        {pack.expiresAt && formatter.formatDateTime(pack.expiresAt)}
+      </DetailRow>
       <Text variant="small">{t('pack.reprintHint')}</Text>
     </Dialog>
   );

@@ -50,40 +50,52 @@ export function usePackForm(bench: PackBench): PackForm {
   const { engine, user } = useSession();
   const { printLabels } = useLabelPrinter();
   const setValues = { materialId: '', ownerId: CENTER_OWNER, newPackCount: '1', note: '' };
-  const form = useDraftForm('packForm', packSchema, { ...setValues, packerId: user.userId, checkerId: '' });
-  const [chosenMaterialId, newPackCountText] = useWatch({ control: form.control, name: ['materialId', 'newPackCount'] });
+  const form = useDraftForm('packForm', packSchema, {
+    ...setValues,
+    packerId: user.userId,
+    checkerId: '',
+  });
+  const [chosenMaterialId, newPackCountText] = useWatch({
+    control: form.control,
+    name: ['materialId', 'newPackCount'],
+  });
   const { scanner, sheet, source, revisionId } = bench;
   const materialId = chosenMaterialId || (bench.template?.packingMaterialId ?? '');
   const newPackCount = newPackCountField.safeParse(newPackCountText);
   const packCount = source === 'new' ? (newPackCount.data ?? 0) : bench.barcodes.length;
   const clearSetValues = () => form.reset({ ...form.getValues(), ...setValues });
 
-  const mutation = useQueueMutation(async ({ packerId, checkerId, ownerId, note }: PackValues, recorder) => {
-    const barcodes = source === 'new' ? await engine.barcodes.allocateBarcodes(packCount) : bench.barcodes;
-    const events = barcodes.map((barcode): EventDraft => ({
-      type: 'packed',
-      barcode,
-      materialId,
-      packerId,
-      checkerId,
-      ...(sheet.differences.length > 0 && { differences: sheet.differences, note }),
-      ...(source === 'new' && {
-        newPack: { id: createUuid(), templateRevisionId: revisionId },
-        deptId: ownerId === CENTER_OWNER ? null : ownerId,
-      }),
-    }));
-    await recorder.recordEvents(events);
-    bench.clearBench();
-    clearSetValues();
-    scanner.showFeedback('accepted', {
-      title: t('pack.saved', { count: barcodes.length, name: bench.revision?.name }),
-      action: { label: t('pack.printAgain'), onPress: () => printLabels(barcodes) },
-    });
-    printLabels(barcodes);
-  });
+  const mutation = useQueueMutation(
+    async ({ packerId, checkerId, ownerId, note }: PackValues, recorder) => {
+      const barcodes =
+        source === 'new' ? await engine.barcodes.allocateBarcodes(packCount) : bench.barcodes;
+      const events = barcodes.map((barcode): EventDraft => ({
+        type: 'packed',
+        barcode,
+        materialId,
+        packerId,
+        checkerId,
+        ...(sheet.differences.length > 0 && { differences: sheet.differences, note }),
+        ...(source === 'new' && {
+          newPack: { id: createUuid(), templateRevisionId: revisionId },
+          deptId: ownerId === CENTER_OWNER ? null : ownerId,
+        }),
+      }));
+      await recorder.recordEvents(events);
+      bench.clearBench();
+      clearSetValues();
+      scanner.showFeedback('accepted', {
+        title: t('pack.saved', { count: barcodes.length, name: bench.revision?.name }),
+        action: { label: t('pack.printAgain'), onPress: () => printLabels(barcodes) },
+      });
+      printLabels(barcodes);
+    },
+  );
 
   function savePacks(values: PackValues): void {
-    const refusal = bench.barcodes.map((barcode) => scanner.checkCode('pack', barcode)).find((result) => result.problem !== null);
+    const refusal = bench.barcodes
+      .map((barcode) => scanner.checkCode('pack', barcode))
+      .find((result) => result.problem !== null);
     if (refusal) {
       bench.removePack(refusal.barcode);
       scanner.showFeedback('refused', scanner.describeRefusal(refusal));

@@ -12,17 +12,23 @@ export interface TemplateEntry {
 }
 
 /** The templates to pack, with those that have washed sets first. */
-export function useTemplateList(washedPacks: readonly PackRead[], query: string): readonly TemplateEntry[] {
+export function useTemplateList(
+  washedPacks: readonly PackRead[],
+  query: string,
+): readonly TemplateEntry[] {
   const { language } = useTranslation().i18n;
   const templates = useCollection('templates');
   const revisions = useCollection('templateRevisions');
   const entries = useMemo(() => {
     const washedCounts = new Map<string, number>();
-    for (const { templateId } of washedPacks) washedCounts.set(templateId, (washedCounts.get(templateId) ?? 0) + 1);
+    for (const { templateId } of washedPacks)
+      washedCounts.set(templateId, (washedCounts.get(templateId) ?? 0) + 1);
     return sortByName(templates.values(), language)
       .map((template) => ({
         template,
-        itemNames: (revisions.get(template.revisionId)?.items ?? []).map((item) => item.name).join(' · '),
+        itemNames: (revisions.get(template.revisionId)?.items ?? [])
+          .map((item) => item.name)
+          .join(' · '),
         washedCount: washedCounts.get(template.id) ?? 0,
       }))
       .filter(({ template, washedCount }) => template.active || washedCount > 0)
