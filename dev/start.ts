@@ -4,19 +4,29 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { DEFAULT_DATABASE_URL, prepareDatabase, PYTHON_PATH, ROOT_DIRECTORY, runCommand } from './serverCommands';
+import {
+  DEFAULT_DATABASE_URL,
+  prepareDatabase,
+  PYTHON_PATH,
+  ROOT_DIRECTORY,
+  runCommand,
+} from './serverCommands';
 
 const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/data');
 const EXPO_PATH = path.join(ROOT_DIRECTORY, 'node_modules/.bin/expo');
 
 // The demo logins are public, so the server listens on this machine alone unless DEV_HOST is set.
-const { DEV_HOST = '127.0.0.1', SERVER_PORT = '8000', APP_PORT = '8081', MAIL_PORT = '8025' } = process.env;
+const DEV_HOST = process.env.DEV_HOST ?? '127.0.0.1';
+const SERVER_PORT = process.env.SERVER_PORT ?? '8000';
+const APP_PORT = process.env.APP_PORT ?? '8081';
+const MAIL_PORT = process.env.MAIL_PORT ?? '8025';
 const serverUrl = `http://${DEV_HOST}:${SERVER_PORT}`;
 const appUrl = `http://localhost:${APP_PORT}`;
 
 function readSecretKey(): string {
   const keyPath = path.join(DATA_DIRECTORY, 'secret-key');
-  if (!existsSync(keyPath)) writeFileSync(keyPath, randomBytes(32).toString('hex'), { mode: 0o600 });
+  if (!existsSync(keyPath))
+    writeFileSync(keyPath, randomBytes(32).toString('hex'), { mode: 0o600 });
   return readFileSync(keyPath, 'utf8');
 }
 
@@ -26,7 +36,11 @@ function setDefaultEnvironment(): void {
     DATABASE_URL: DEFAULT_DATABASE_URL,
     SECRET_KEY: readSecretKey(),
     MEDIA_DIRECTORY: path.join(DATA_DIRECTORY, 'media'),
-    CORS_ORIGINS: JSON.stringify([appUrl, `http://127.0.0.1:${APP_PORT}`, `http://${DEV_HOST}:${APP_PORT}`]),
+    CORS_ORIGINS: JSON.stringify([
+      appUrl,
+      `http://127.0.0.1:${APP_PORT}`,
+      `http://${DEV_HOST}:${APP_PORT}`,
+    ]),
     SMTP_HOST: '127.0.0.1',
     SMTP_PORT: MAIL_PORT,
     SMTP_SECURITY: 'none',
@@ -39,8 +53,15 @@ function setDefaultEnvironment(): void {
   for (const [name, value] of Object.entries(defaults)) process.env[name] ??= value;
 }
 
-function startProcess(command: string, commandArguments: string[], stdin: 'inherit' | 'ignore' = 'ignore'): ChildProcess {
-  return spawn(command, commandArguments, { cwd: ROOT_DIRECTORY, stdio: [stdin, 'inherit', 'inherit'] });
+function startProcess(
+  command: string,
+  commandArguments: string[],
+  stdin: 'inherit' | 'ignore' = 'ignore',
+): ChildProcess {
+  return spawn(command, commandArguments, {
+    cwd: ROOT_DIRECTORY,
+    stdio: [stdin, 'inherit', 'inherit'],
+  });
 }
 
 function main(): void {
@@ -58,7 +79,15 @@ function main(): void {
   }
 
   const children = [
-    startProcess(PYTHON_PATH, ['-m', 'traymark', 'serve', '--host', DEV_HOST, '--port', SERVER_PORT]),
+    startProcess(PYTHON_PATH, [
+      '-m',
+      'traymark',
+      'serve',
+      '--host',
+      DEV_HOST,
+      '--port',
+      SERVER_PORT,
+    ]),
     startProcess(PYTHON_PATH, ['-u', '-m', 'dev.mail_sink', MAIL_PORT]),
     startProcess(EXPO_PATH, ['start', 'dev', '--dev-client', '--port', APP_PORT], 'inherit'),
   ];

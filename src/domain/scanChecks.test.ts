@@ -1,14 +1,22 @@
-import { buildPack } from '../../test/fakeServer/fixtures';
 import { buildBarcode } from './barcodes';
 import { validateScan } from './scanChecks';
+import { buildPack } from '../../test/fakeServer/fixtures';
 
 const NOW = Date.parse('2027-01-11T08:00:00Z');
 const OLD_BARCODE = buildBarcode(1, 1);
 const BARCODE = buildBarcode(1, 2);
 
 function scanPack(station, code, values) {
-  const pack = { ...buildPack({ id: 'pack', barcode: BARCODE }), previousBarcode: OLD_BARCODE, packedAt: null, ...values };
-  const packs = { byBarcode: new Map([[BARCODE, pack]]), byPreviousBarcode: new Map([[OLD_BARCODE, pack]]) };
+  const pack = {
+    ...buildPack({ id: 'pack', barcode: BARCODE }),
+    previousBarcode: OLD_BARCODE,
+    packedAt: null,
+    ...values,
+  };
+  const packs = {
+    byBarcode: new Map([[BARCODE, pack]]),
+    byPreviousBarcode: new Map([[OLD_BARCODE, pack]]),
+  };
   return validateScan(station, code, packs, NOW);
 }
 
@@ -17,7 +25,10 @@ test.each([
   ['wash', 'counted'],
   ['pack', 'washed'],
 ])('%s resolves the old label to the new cycle', (station, status) => {
-  expect(scanPack(station, OLD_BARCODE, { status })).toMatchObject({ problem: null, pack: { barcode: BARCODE } });
+  expect(scanPack(station, OLD_BARCODE, { status })).toMatchObject({
+    problem: null,
+    pack: { barcode: BARCODE },
+  });
 });
 
 test.each([
@@ -34,5 +45,7 @@ test('a pack is expired from the moment of its expiry', () => {
 });
 
 test('a pack in a running load cannot join another', () => {
-  expect(scanPack('wash', BARCODE, { status: 'counted', currentLoadId: 'load' }).problem).toBe('in_load');
+  expect(scanPack('wash', BARCODE, { status: 'counted', currentLoadId: 'load' }).problem).toBe(
+    'in_load',
+  );
 });

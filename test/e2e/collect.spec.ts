@@ -1,4 +1,13 @@
-import { findButton, findField, findText, openSection, scanCode, selectOption, signIn, waitForDocument } from './support/actions';
+import {
+  findButton,
+  findField,
+  findText,
+  openSection,
+  scanCode,
+  selectOption,
+  signIn,
+  waitForDocument,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 import { expectServerPacks, signHandover } from './support/stations';
 
@@ -41,7 +50,10 @@ test('a set without a label can be matched to an outstanding pack', async ({ pag
   await center.dispatchPacks([pack]);
   await openCollect(page, center);
   await addUnlabelledSet(page);
-  await findButton(page.getByRole('dialog', { name: 'Is it one of these packs?' }), /Suture set/).click();
+  await findButton(
+    page.getByRole('dialog', { name: 'Is it one of these packs?' }),
+    /Suture set/,
+  ).click();
   await signHandover(page, 'Handed over by');
 
   await findButton(page, 'Collect 1 set').click();
@@ -61,5 +73,7 @@ test('a sterile pack that came back used is recalled and collected', async ({ pa
 
   await findButton(page, 'Collect 1 set').click();
 
-  await expectServerPacks(center).toMatchObject([{ status: 'collected', previousBarcode: pack.barcode }]);
+  await expectServerPacks(center).toMatchObject([
+    { status: 'collected', previousBarcode: pack.barcode },
+  ]);
 });

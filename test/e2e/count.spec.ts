@@ -9,7 +9,10 @@ async function openCountSheet(page, center) {
   await scanCode(page, pack.barcode);
 }
 
-test('acceptance 5: a short count needs a note, and then opens an issue', async ({ page, center }) => {
+test('acceptance 5: a short count needs a note, and then opens an issue', async ({
+  page,
+  center,
+}) => {
   await openCountSheet(page, center);
 
   await findButton(page, 'One less: Tissue forceps').click();
@@ -18,7 +21,9 @@ test('acceptance 5: a short count needs a note, and then opens an issue', async 
 
   await findField(page, 'Note').fill('Not on the tray');
   await findButton(page, 'Confirm count').click();
-  await expect.poll(async () => (await center.readWorkingSet()).issues).toMatchObject([{ type: 'missing_item' }]);
+  await expect
+    .poll(async () => (await center.readWorkingSet()).issues)
+    .toMatchObject([{ type: 'missing_item' }]);
 });
 
 test('a routine set takes one scan and one tap', async ({ page, center }) => {

@@ -1,4 +1,13 @@
-import { findButton, findText, openSection, scanCode, selectOption, signIn, waitForDocument, waitUntilSynced } from './support/actions';
+import {
+  findButton,
+  findText,
+  openSection,
+  scanCode,
+  selectOption,
+  signIn,
+  waitForDocument,
+  waitUntilSynced,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 import { dispatchPack, expectServerPacks, signHandover } from './support/stations';
 
@@ -17,11 +26,16 @@ test('a dispatch reaches the server and has a delivery note', async ({ page, cen
   await dispatchPack(page, pack.barcode);
   await findButton(page, 'Print delivery note').click();
 
-  await expectServerPacks(center).toMatchObject([{ status: 'dispatched', deptId: center.department.id }]);
+  await expectServerPacks(center).toMatchObject([
+    { status: 'dispatched', deptId: center.department.id },
+  ]);
   expect((await waitForDocument(page)).html.replace(/\s/g, '')).toContain(pack.barcode);
 });
 
-test('acceptance 6: a pack is refused once the device date is past its expiry', async ({ page, center }) => {
+test('acceptance 6: a pack is refused once the device date is past its expiry', async ({
+  page,
+  center,
+}) => {
   const [pack] = await center.addSterilePacks(1);
   await signIn(page, center.admin);
   await restartWithClockOffset(page, 15 * DAY_MS);
@@ -33,7 +47,10 @@ test('acceptance 6: a pack is refused once the device date is past its expiry', 
   await expect(findButton(page, 'Dispatch packs')).toBeDisabled();
 });
 
-test('a device clock that is a year fast expires no pack on the server', async ({ page, center }) => {
+test('a device clock that is a year fast expires no pack on the server', async ({
+  page,
+  center,
+}) => {
   await center.addSterilePacks(1);
   await signIn(page, center.admin);
 
@@ -42,7 +59,10 @@ test('a device clock that is a year fast expires no pack on the server', async (
   await expectServerPacks(center).toMatchObject([{ status: 'sterile' }]);
 });
 
-test('a pack that is recalled while it is on the trolley stops the dispatch', async ({ page, center }) => {
+test('a pack that is recalled while it is on the trolley stops the dispatch', async ({
+  page,
+  center,
+}) => {
   const [{ barcode }] = await center.addSterilePacks(1);
   await signIn(page, center.admin);
   await openSection(page, 'Dispatch');

@@ -1,6 +1,14 @@
 import { execFileSync } from 'node:child_process';
 
-import { findButton, findText, openSection, renderPdf, scanCode, signIn, waitForDocument } from './support/actions';
+import {
+  findButton,
+  findText,
+  openSection,
+  renderPdf,
+  scanCode,
+  signIn,
+  waitForDocument,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 import { expectServerPacks, tickChecklist } from './support/stations';
 
@@ -17,7 +25,10 @@ function runTool(command, ...commandArguments) {
   return execFileSync(command, commandArguments, { encoding: 'utf8', stdio: 'pipe' });
 }
 
-test('acceptance 2: packing prints a label, and the pack expires 14 days later', async ({ page, center }) => {
+test('acceptance 2: packing prints a label, and the pack expires 14 days later', async ({
+  page,
+  center,
+}) => {
   await openChecklist(page, center);
 
   await findButton(page, 'Pack and print label').click();
@@ -28,7 +39,10 @@ test('acceptance 2: packing prints a label, and the pack expires 14 days later',
   expect((await waitForDocument(page)).html.replace(/\s/g, '')).toContain(pack.barcode);
 });
 
-test('a long Chinese name with markup characters gives one label that decodes', async ({ page, center }, testInfo) => {
+test('a long Chinese name with markup characters gives one label that decodes', async ({
+  page,
+  center,
+}, testInfo) => {
   const name = '腹腔镜<胆囊>切除&胆总管探查术器械包'.padEnd(40, '备');
   await center.addTemplate({ name });
   await openChecklist(page, center, name);
@@ -45,7 +59,9 @@ test('a long Chinese name with markup characters gives one label that decodes', 
   expect([width, height].map((points) => Math.round((points / 72) * 25.4))).toEqual([60, 40]);
   expect(runTool('pdftotext', pdfPath, '-').normalize('NFKC').replace(/\s/g, '')).toContain(name);
   runTool('pdftoppm', '-r', '203', '-png', '-singlefile', pdfPath, testInfo.outputPath('label'));
-  expect(runTool('zbarimg', '--quiet', testInfo.outputPath('label.png')).trim()).toBe(`CODE-128:${pack.barcode}`);
+  expect(runTool('zbarimg', '--quiet', testInfo.outputPath('label.png')).trim()).toBe(
+    `CODE-128:${pack.barcode}`,
+  );
 });
 
 test('several packs of one template get a label each', async ({ page, center }) => {

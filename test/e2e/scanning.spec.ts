@@ -1,4 +1,13 @@
-import { findButton, findField, findScanField, findText, openSection, readDeviceLog, scanCode, signIn } from './support/actions';
+import {
+  findButton,
+  findField,
+  findScanField,
+  findText,
+  openSection,
+  readDeviceLog,
+  scanCode,
+  signIn,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 
 async function openDispatch(page, center, packCount) {
@@ -13,7 +22,10 @@ async function listOutcomes(page) {
   return (await readDeviceLog(page, 'feedback')).map((entry) => entry.outcome);
 }
 
-test('a code that the camera delivers 30 times is one row and one sound', async ({ page, center }) => {
+test('a code that the camera delivers 30 times is one row and one sound', async ({
+  page,
+  center,
+}) => {
   const [barcode] = await openDispatch(page, center, 1);
   await findButton(page, 'Scan with the camera').click();
   await page.locator('video').waitFor();
@@ -28,8 +40,15 @@ test('a code that the camera delivers 30 times is one row and one sound', async 
   expect(await listOutcomes(page)).toEqual(['accepted']);
 });
 
-for (const [terminator, keys] of Object.entries({ CR: ['Enter'], 'CR LF': ['Enter', 'Enter'], Tab: ['Tab'] })) {
-  test(`two codes typed back to back and ended by ${terminator} are two packs`, async ({ page, center }) => {
+for (const [terminator, keys] of Object.entries({
+  CR: ['Enter'],
+  'CR LF': ['Enter', 'Enter'],
+  Tab: ['Tab'],
+})) {
+  test(`two codes typed back to back and ended by ${terminator} are two packs`, async ({
+    page,
+    center,
+  }) => {
     for (const barcode of await openDispatch(page, center, 2)) {
       await page.keyboard.type(barcode, { delay: 5 });
       for (const key of keys) await page.keyboard.press(key);

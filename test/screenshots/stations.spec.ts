@@ -1,13 +1,23 @@
-import { findButton, findField, findText, openSection, scanCode, signIn, drawSignature } from '../e2e/support/actions';
-import { test } from '../e2e/support/fixtures';
 import { captureScreen, signInToDemo, switchToChinese } from './capture';
+import {
+  findButton,
+  findField,
+  findText,
+  openSection,
+  scanCode,
+  signIn,
+  drawSignature,
+} from '../e2e/support/actions';
+import { test } from '../e2e/support/fixtures';
 
 const ALL_VIEWS = ['tablet', 'phone', 'portrait', 'small', 'tablet-dark'];
 
 async function pickWaitingPacks(page, packCount) {
   await findButton(page, /Pick from waiting packs|从待处理中选择/).click();
   for (let index = 0; index < packCount; index += 1) {
-    await findButton(page.getByRole('dialog'), /\d{4}\s\d{4}/).first().click();
+    await findButton(page.getByRole('dialog'), /\d{4}\s\d{4}/)
+      .first()
+      .click();
   }
   await findButton(page, /^(Done|完成)$/).click();
 }
@@ -19,7 +29,10 @@ test('collect', async ({ page }) => {
   await pickWaitingPacks(page, 3);
   await findButton(page, 'Add a set without a label').click();
   await captureScreen(page, 'collect-choose-set');
-  await findButton(page.getByRole('dialog'), /set/).filter({ hasNotText: 'not returned' }).first().click();
+  await findButton(page.getByRole('dialog'), /set/)
+    .filter({ hasNotText: 'not returned' })
+    .first()
+    .click();
   await findField(page, 'Handed over by').fill('Ma Li');
   await drawSignature(page);
   await captureScreen(page, 'collect-filled');
@@ -29,9 +42,13 @@ test('count', async ({ page }) => {
   await signInToDemo(page, 'decon');
   await openSection(page, 'Count');
   await captureScreen(page, 'count-worklist');
-  await findButton(page, /\d{4}\s\d{4}/).first().click();
+  await findButton(page, /\d{4}\s\d{4}/)
+    .first()
+    .click();
   await captureScreen(page, 'count-sheet');
-  await findButton(page, /^One less/).nth(2).click();
+  await findButton(page, /^One less/)
+    .nth(2)
+    .click();
   await captureScreen(page, 'count-mismatch', ALL_VIEWS);
 });
 
@@ -39,9 +56,13 @@ test('pack', async ({ page }) => {
   await signInToDemo(page, 'pack_steril');
   await openSection(page, 'Pack');
   await captureScreen(page, 'pack-templates');
-  await findButton(page, /\b1 washed/).first().click();
+  await findButton(page, /\b1 washed/)
+    .first()
+    .click();
   await page.getByRole('checkbox').first().click();
-  await findButton(page, /^One less/).nth(1).click();
+  await findButton(page, /^One less/)
+    .nth(1)
+    .click();
   await captureScreen(page, 'pack-checklist', ALL_VIEWS);
   await findButton(page, 'Rewash').click();
   await captureScreen(page, 'pack-rewash');

@@ -1,7 +1,15 @@
 /** The steps of the stations that several tests share. */
 import { expect } from '@playwright/test';
 
-import { drawSignature, findButton, findField, findText, openSection, scanCode, selectOption } from './actions';
+import {
+  drawSignature,
+  findButton,
+  findField,
+  findText,
+  openSection,
+  scanCode,
+  selectOption,
+} from './actions';
 import { SUTURE_ITEMS } from './center';
 
 export async function signHandover(page, nameLabel) {
