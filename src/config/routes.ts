@@ -47,6 +47,10 @@ export type RouteParams = {
   Departments: undefined;
   Materials: undefined;
   Templates: undefined;
+  TemplateForm: { templateId: string; isCopy?: boolean } | undefined;
+  Users: undefined;
+  CenterSettings: undefined;
+  AuditLog: undefined;
   Account: undefined;
 };
 

@@ -13,6 +13,17 @@ export const en = {
   submit: 'Sign in',
   sessionEnded: 'Your session has ended. Unsent records are safe and go out after you sign in.',
   notTraymark: 'No Traymark server answers at this address.',
+  haveCode: 'I have a code',
+  forgotPassword: 'Forgot password',
+  backToSignIn: 'Back to sign-in',
+  setPasswordTitle: 'Set your password',
+  setPasswordHint: 'Enter the one-time code from your mail or your administrator.',
+  code: 'One-time code',
+  setPassword: 'Set password and sign in',
+  resetTitle: 'Reset your password',
+  resetHint: 'You get a one-time code by mail. Your administrator can also give you one.',
+  sendCode: 'Send me a code',
+  codeMailed: 'If this address has an account, a code is on its way. It is valid for an hour.',
 };
 
 export const zh: Translation<typeof en> = {
@@ -28,4 +39,15 @@ export const zh: Translation<typeof en> = {
   submit: '登录',
   sessionEnded: '登录已失效。未发送的记录已保留，登录后将继续发送。',
   notTraymark: '此地址没有 Traymark 服务器响应。',
+  haveCode: '我有验证码',
+  forgotPassword: '忘记密码',
+  backToSignIn: '返回登录',
+  setPasswordTitle: '设置密码',
+  setPasswordHint: '请输入邮件中或管理员提供的一次性验证码。',
+  code: '验证码',
+  setPassword: '设置密码并登录',
+  resetTitle: '重置密码',
+  resetHint: '一次性验证码将发送到您的邮箱，也可向管理员索取。',
+  sendCode: '发送验证码',
+  codeMailed: '如果该邮箱已有账号，验证码将发送至邮箱，一小时内有效。',
 };

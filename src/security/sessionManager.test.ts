@@ -34,3 +34,17 @@ test('the token is kept out of the ordinary storage', async () => {
     device.manager.session.token,
   );
 });
+
+test('a request with the old token during a password change does not sign out', async () => {
+  const { manager } = await new FakeDevice().start();
+  const { user, token } = manager.session;
+
+  await manager.replaceSession(async (api) => {
+    const response = { status: 401, data: { code: 'session_invalid' } };
+    const adapter = (config) => Promise.reject({ isAxiosError: true, config, response });
+    await expect(api.http.get('/sync', { adapter })).rejects.toMatchObject({ status: 401 });
+    return { ...user, token: `${token}-next` };
+  });
+
+  expect(manager.session.token).toBe(`${token}-next`);
+});

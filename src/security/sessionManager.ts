@@ -34,6 +34,7 @@ export class SessionManager {
   }));
   private deviceId = '';
   private restoration: Promise<void> | undefined;
+  private replacement: Promise<void> | undefined;
   /** One engine a center, shared by the users who take turns on this device. */
   private readonly engines = new Map<string, SyncEngine>();
 
@@ -72,12 +73,19 @@ export class SessionManager {
   async refreshSession(): Promise<void> {
     const session = this.session;
     if (!session) return;
-    const { token, ...user } = await session.engine.api.get('/me');
-    if (this.session !== session) return;
-    // The state changes before the write, so a sign-out during the write cannot be undone by it.
-    this.store.setState({ session: { ...session, token, user } });
-    const { serverUrl } = session;
-    await writeStoredSession(this.device, { deviceId: this.deviceId, serverUrl, user, token });
+    const response = await session.engine.api.get('/me');
+    if (this.session === session) await this.storeRenewal(session, response);
+  }
+
+  /** Sends a change of the user's own account, and continues with the session that it returns. */
+  async replaceSession(request: (api: ApiClient) => Promise<SessionRead>): Promise<void> {
+    if (!this.session) return;
+    const replacement = request(this.session.engine.api).then(async (response) => {
+      const session = this.session;
+      if (session?.user.userId === response.userId) await this.storeRenewal(session, response);
+    });
+    this.replacement = replacement.catch(() => undefined);
+    await replacement;
   }
 
   async signOut({ hasExpired = false } = {}): Promise<void> {
@@ -85,6 +93,13 @@ export class SessionManager {
     const { serverUrl } = this.store.getState();
     const signedOut = { deviceId: this.deviceId, serverUrl, user: null, token: null };
     await writeStoredSession(this.device, signedOut);
+  }
+
+  private async storeRenewal(session: Session, { token, ...user }: SessionRead): Promise<void> {
+    // The state changes before the write, so a sign-out during the write cannot be undone by it.
+    this.store.setState({ session: { ...session, token, user } });
+    const { serverUrl } = session;
+    await writeStoredSession(this.device, { deviceId: this.deviceId, serverUrl, user, token });
   }
 
   private async readSession(): Promise<void> {
@@ -104,7 +119,9 @@ export class SessionManager {
     const api = createApiClient({
       serverUrl,
       getToken: () => (this.session?.engine.scope === scope ? this.session.token : null),
-      onUnauthorized: (token) => {
+      onUnauthorized: async (token) => {
+        // A password change revokes the token before its response delivers the next one.
+        await this.replacement;
         if (this.session?.token === token) void this.signOut({ hasExpired: true });
       },
     });

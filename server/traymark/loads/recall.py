@@ -99,6 +99,6 @@ def apply_recall(
         AuditAction.RECALL,
         subject=subject,
         subject_name=subject_name,
-        details={"load_count": len(scope.loads), "pack_count": scope.recalled_pack_count},
+        details={"loadCount": len(scope.loads), "packCount": scope.recalled_pack_count},
     )
     queue_alert_mail(write, partial(render_recall_mail, issue.origin, subject_name, scope))

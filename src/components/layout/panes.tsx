@@ -42,12 +42,14 @@ export function PinnedFooter({ children }: { children: ReactNode }): ReactElemen
 export function FormPane({
   children,
   footer,
+  style,
 }: {
   children: ReactNode;
   footer?: ReactNode;
+  style?: ViewStyle;
 }): ReactElement {
   return (
-    <Card isFlush style={styles.formPane}>
+    <Card isFlush style={[styles.formPane, style]}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.formContent}>
         {children}
       </ScrollView>

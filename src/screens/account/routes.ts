@@ -1,3 +1,5 @@
 import type { RouteDefinition } from '@/config/routes';
 
-export const accountRoutes: RouteDefinition[] = [];
+import { AccountScreen } from './AccountScreen';
+
+export const accountRoutes: RouteDefinition[] = [{ name: 'Account', component: AccountScreen }];

@@ -10,6 +10,7 @@ import { usePacks } from '@/state/workingSet';
 import { useIsWide } from '@/theme/useTheme';
 
 import { Notices } from './Notices';
+import { SetupChecklist } from './SetupChecklist';
 import { countWaitingPacks } from './stationCounts';
 import { StationTiles } from './StationTiles';
 import { ToolTiles } from './ToolTiles';
@@ -26,6 +27,7 @@ export function HomeScreen(): ReactElement {
     <Screen title={user.center.name} subtitle={isWide ? t('home.subtitle', { date }) : date}>
       <PageLayout>
         <Notices counts={counts} />
+        <SetupChecklist />
         <StationTiles counts={counts} />
         <ToolTiles />
       </PageLayout>
