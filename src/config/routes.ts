@@ -16,13 +16,13 @@ export type RouteParams = {
   Wash: undefined;
   Sterilize: undefined;
   FinishLoad: { loadId: string };
-  MachineTest: { equipmentId: string };
+  MachineTest: { equipmentId: string; loadId?: string };
   Programs: undefined;
 
   ReportUse: undefined;
   Trace: undefined;
   PackTrace: { barcode: string };
-  PatientTrace: undefined;
+  PatientTrace: { ref?: string | null; from?: string | null; to?: string | null };
   History: { tab?: 'loads' | 'packs'; equipmentId?: string } | undefined;
   LoadDetail: { loadId: string };
 

@@ -1,3 +1,7 @@
 import type { RouteDefinition } from '@/config/routes';
 
-export const reportUseRoutes: RouteDefinition[] = [];
+import { ReportUseScreen } from './ReportUseScreen';
+
+export const reportUseRoutes: RouteDefinition[] = [
+  { name: 'ReportUse', component: ReportUseScreen, permissions: ['report_use'] },
+];

@@ -1,0 +1,136 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, IconButton } from '@/components/controls/Button';
+import { Icon } from '@/components/controls/Icon';
+import { MainAction } from '@/components/controls/MainAction';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { DiscardGuard } from '@/components/forms/DiscardGuard';
+import { FormDateField, FormTextField } from '@/components/forms/FormFields';
+import { ListLayout } from '@/components/layout/ListLayout';
+import { Screen } from '@/components/layout/Screen';
+import { Stack } from '@/components/layout/Stack';
+import { PackRow } from '@/components/packs/PackRow';
+import { ScannedPackRow, ScannedPacksHeader } from '@/components/packs/ScannedPacks';
+import { ScanField } from '@/components/scanning/ScanField';
+import type { PackRead } from '@/generated/api';
+import { useFormatter } from '@/state/formatter';
+import { useDepartmentName } from '@/state/workingSet';
+
+import { type ReportUse, useReportUse } from './useReportUse';
+import type { ConfirmedPack, UsedPacks } from './useUsedPacks';
+
+export function ReportUseScreen(): ReactElement {
+  const { t } = useTranslation();
+  const getDepartmentName = useDepartmentName();
+  const report = useReportUse();
+  const { packs, isScanningPatient } = report;
+  const { feedback } = packs.list;
+  const count = packs.barcodes.length;
+  return (
+    <Screen title={t('terms.section.ReportUse')} subtitle={t('reportUse.subtitle')}>
+      <ListLayout<ConfirmedPack | PackRead>
+        top={
+          <Stack gap="sm">
+            <ScanField
+              placeholder={isScanningPatient ? t('reportUse.patientPrompt') : undefined}
+              acceptsText={isScanningPatient}
+              onScan={report.scanCode}
+              // The action has a button of its own, so that a tap on a stop cannot override it.
+              feedback={feedback && { ...feedback, action: undefined }}
+            />
+            {feedback?.action && <Button {...feedback.action} />}
+          </Stack>
+        }
+        header={
+          <ScannedPacksHeader
+            list={{ ...packs.list, scanCode: packs.scanCode }}
+            title={t('reportUse.listTitle')}
+            countLabel={t('common.packCount', { count })}
+            getDetails={(pack) => getDepartmentName(pack.deptId)}
+          />
+        }
+        items={[...packs.confirmedPacks, ...packs.list.packs]}
+        getKey={(pack) => pack.barcode}
+        renderItem={(pack) => <UsedPackRow packs={packs} pack={pack} />}
+        empty={
+          <EmptyState
+            icon="barcode-scan"
+            tone="green"
+            title={t('reportUse.empty')}
+            message={t('reportUse.emptyHint')}
+          />
+        }
+        form={<ProcedureFields report={report} />}
+        footer={
+          <MainAction
+            mutation={report.save}
+            label={count > 0 ? t('reportUse.submit', { count }) : t('reportUse.submitEmpty')}
+            isDisabled={count === 0}
+            onPress={report.submitReport}
+          />
+        }
+      />
+      <DiscardGuard hasChanges={report.hasPatient} />
+    </Screen>
+  );
+}
+
+interface UsedPackRowProps {
+  packs: UsedPacks;
+  pack: ConfirmedPack | PackRead;
+}
+
+function UsedPackRow({ packs, pack }: UsedPackRowProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  if (!('reason' in pack)) {
+    const date = pack.expiresAt && formatter.formatDate(pack.expiresAt);
+    return (
+      <ScannedPackRow list={packs.list} pack={pack} details={t('reportUse.expiresOn', { date })} />
+    );
+  }
+  const tone = pack.reason === 'undispatched' || pack.reason === 'returned' ? 'amber' : 'red';
+  return (
+    <PackRow
+      pack={pack}
+      tone={tone}
+      leading={<Icon name="alert" tone={tone} />}
+      details={t(`reportUse.row.${pack.reason}`)}
+      action={
+        <IconButton
+          icon="close"
+          color="muted"
+          label={t('common.remove', { name: pack.name })}
+          onPress={() => packs.removeConfirmedPack(pack.barcode)}
+        />
+      }
+    />
+  );
+}
+
+function ProcedureFields({ report }: { report: ReportUse }): ReactElement {
+  const { t } = useTranslation();
+  const { control, isScanningPatient } = report;
+  return (
+    <>
+      <Stack gap="sm">
+        <FormTextField
+          control={control}
+          name="patientRef"
+          label={t('trace.patient.ref')}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+        <Button
+          icon={isScanningPatient ? 'close' : 'barcode-scan'}
+          label={t(isScanningPatient ? 'reportUse.cancelScanPatient' : 'reportUse.scanPatient')}
+          onPress={report.toggleScanningPatient}
+        />
+      </Stack>
+      <FormDateField control={control} name="procedureDate" label={t('reportUse.procedureDate')} />
+      <FormTextField control={control} name="theatre" label={t('reportUse.theatre')} />
+    </>
+  );
+}
