@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -79,6 +80,8 @@ def create_app() -> ASGIApp:
 
     @asynccontextmanager
     async def run_background_services(_: FastAPI) -> AsyncIterator[None]:
+        # Modules and schemas live as long as the process. Scanning them would pause requests.
+        gc.freeze()
         async with run_listener(hub):
             with run_scheduler():
                 yield

@@ -3,10 +3,10 @@ from collections.abc import Collection, Iterable
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from traymark.catalog.models import ServiceRate
+from traymark.core.records import find_records
 from traymark.core.writes import Write
 
 
@@ -33,14 +33,8 @@ class RateHistory:
 def load_rate_history(
     session: Session, center_id: UUID, template_ids: Collection[UUID]
 ) -> RateHistory:
-    if not template_ids:
-        return RateHistory([])
-    query = (
-        select(ServiceRate)
-        .where(ServiceRate.center_id == center_id, ServiceRate.template_id.in_(template_ids))
-        .order_by(ServiceRate.effective_from)
-    )
-    return RateHistory(session.scalars(query))
+    rates = find_records(session, ServiceRate.template_id, center_id, template_ids)
+    return RateHistory(sorted(rates, key=lambda rate: rate.effective_from))
 
 
 def record_rate(

@@ -58,6 +58,8 @@ class SyncedRecord(CenterRecord, kw_only=True):
 
     # The socket message that tells devices to sync after a change.
     sync_topic: ClassVar[str] = "reference"
+    # For a model whose rows change by the hundred, and which has no nullable JSON column.
+    is_updated_in_bulk: ClassVar[bool] = False
 
     change_number: Mapped[int] = mapped_column(BigInteger, default=0)
 

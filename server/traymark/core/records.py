@@ -1,9 +1,11 @@
-from collections.abc import Collection
-from typing import TypeVar
+from collections.abc import Collection, Sequence
+from functools import cache
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import Session
+from pydantic_core import to_json
+from sqlalchemy import JSON, Select, Text, any_, bindparam, cast, func, select
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from traymark.core.errors import ConflictError, CoreErrorCode, NotFoundError
 from traymark.core.models import CenterRecord, EditableRecord
@@ -19,14 +21,41 @@ def get_record(session: Session, model: type[RecordT], center_id: UUID, record_i
     return record
 
 
+@cache
+def select_by_keys(key_column: InstrumentedAttribute[Any], is_locking: bool) -> Select[Any]:
+    """Build, once for each column, the statement of `find_records`."""
+    model = key_column.class_
+    keys = func.json_array_elements_text(cast(bindparam("keys", type_=Text), JSON))
+    key_array = func.array(select(cast(keys, key_column.type)).scalar_subquery())
+    query = select(model).where(
+        model.center_id == bindparam("center_id"), key_column == any_(key_array)
+    )
+    return query.with_for_update() if is_locking else query
+
+
+def find_records(
+    session: Session,
+    key_column: InstrumentedAttribute[Any],
+    center_id: UUID,
+    keys: Collection[object],
+    *,
+    is_locking: bool = False,
+) -> Sequence[Any]:
+    """Return the center's records whose `key_column` is in `keys`, in at most one statement.
+
+    The keys travel as one JSON array, so PostgreSQL keeps one plan for any number of them.
+    """
+    if not keys:
+        return []
+    parameters = {"center_id": center_id, "keys": to_json(list(keys)).decode()}
+    return session.scalars(select_by_keys(key_column, is_locking), parameters).all()
+
+
 def load_records(
     session: Session, model: type[RecordT], center_id: UUID, record_ids: Collection[UUID]
 ) -> dict[UUID, RecordT]:
     """Return those of `record_ids` that exist in the center, in at most one statement."""
-    if not record_ids:
-        return {}
-    query = select(model).where(model.center_id == center_id, model.id.in_(record_ids))
-    return {record.id: record for record in session.scalars(query)}
+    return {record.id: record for record in find_records(session, model.id, center_id, record_ids)}
 
 
 def increment_version(record: EditableRecord, expected_version: int) -> None:

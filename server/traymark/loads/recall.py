@@ -91,7 +91,6 @@ def apply_recall(
     for load in plan.recalled_loads:
         load.recalled_at = write.now
         load.recall_issue_id = issue.id
-    write.session.flush()
     finish_loads(write, plan.failed_loads, LoadResult.FAIL, user_id=user_id, at=write.now)
     record_audit_entry(
         write.session,

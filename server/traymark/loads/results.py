@@ -1,8 +1,4 @@
-"""Gives loads their final result, and moves their packs.
-
-The session writes neighbouring rows in one statement only if the same columns changed. Each
-group of packs is therefore flushed on its own, which keeps the number of statements fixed.
-"""
+"""Gives loads their final result, and moves their packs."""
 
 from collections.abc import Iterable, Sequence
 from dataclasses import replace
@@ -42,7 +38,6 @@ def finish_loads(
         load.result = result
         load.ended_at = load.ended_at or at
         copy_result_to_machine(write, load)
-    write.session.flush()
 
 
 def unload_packs(
@@ -52,10 +47,7 @@ def unload_packs(
     for pack in packs:
         if pack.status is not PackStatus.RECALLED:
             apply_event(write, pack, event_type, replace(values, load_id=pack.current_load_id))
-    write.session.flush()
-    for pack in packs:
         pack.current_load_id = None
-    write.session.flush()
 
 
 def clear_use_reports(packs: Iterable[Pack], *, washed_at: datetime) -> None:

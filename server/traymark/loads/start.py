@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 
 from traymark.accounts.authentication import Actor
 from traymark.catalog.models import SetTemplate
+from traymark.core.bulk import queue_insert
 from traymark.core.clock import get_local_date
 from traymark.core.errors import ConflictError, CoreErrorCode, InvalidInputError
 from traymark.core.records import get_record, load_records
@@ -166,7 +167,7 @@ def add_packs(write: Write, load: Load, pack_ids: list[UUID]) -> None:
         else:
             pack.sterilize_load_id = load.id
             load.requires_biological |= pack.is_implant or template.is_implant
-        session.add(LoadPack(center_id=write.center_id, load_id=load.id, pack_id=pack.id))
+        queue_insert(session, LoadPack, center_id=write.center_id, load_id=load.id, pack_id=pack.id)
 
 
 def get_loadable_pack(packs: dict[UUID, Pack], pack_id: UUID, load: Load) -> Pack:

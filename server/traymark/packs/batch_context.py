@@ -13,7 +13,7 @@ from traymark.accounts.models import User
 from traymark.catalog.models import Department, PackingMaterial, TemplateRevision
 from traymark.catalog.rates import RateHistory, load_rate_history
 from traymark.core.errors import ConflictError, CoreErrorCode, InvalidInputError
-from traymark.core.records import load_records
+from traymark.core.records import find_records, load_records
 from traymark.core.writes import Write
 from traymark.packs.errors import PackErrorCode
 from traymark.packs.event_schemas import (
@@ -126,8 +126,8 @@ def lock_packs(write: Write, events: Sequence[DeviceEvent]) -> dict[str, Pack]:
         for event in events
         if isinstance(event, CollectedEvent) and event.previous_barcode
     }
-    query = select(Pack).where(Pack.center_id == write.center_id, Pack.barcode.in_(barcodes))
-    return {pack.barcode: pack for pack in write.session.scalars(query.with_for_update())}
+    packs = find_records(write.session, Pack.barcode, write.center_id, barcodes, is_locking=True)
+    return {pack.barcode: pack for pack in packs}
 
 
 def select_packs(

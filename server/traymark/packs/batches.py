@@ -6,13 +6,12 @@ from typing import assert_never
 from uuid import UUID
 
 from pydantic import TypeAdapter, ValidationError
-from sqlalchemy import select
 
 from traymark.accounts.authentication import Actor, check_permission
 from traymark.accounts.permissions import Permission
 from traymark.core.error_handlers import describe_validation_errors
 from traymark.core.errors import ApiError, CoreErrorCode, ForbiddenError
-from traymark.core.models import ChangeCounter
+from traymark.core.records import find_records
 from traymark.core.writes import Write
 from traymark.packs.batch_context import BatchContext, load_batch_context
 from traymark.packs.distribution import apply_dispatch, apply_pack_recall, apply_use
@@ -86,7 +85,7 @@ def apply_batch(
     return EventBatchResult(
         results=results,
         change_number=write.change_number,
-        epoch=write.session.get_one(ChangeCounter, write.center_id).epoch,
+        epoch=write.epoch,
         code=conflict.code if conflict else None,
         detail=conflict.detail if conflict else None,
     )
@@ -94,20 +93,12 @@ def apply_batch(
 
 def load_known_results(write: Write, client_ids: Collection[UUID]) -> dict[UUID, EventResult]:
     """A refusal overrides an event, so a held use repeats its conflict after it is applied."""
-    applied_ids = write.session.scalars(
-        select(ProcessEvent.client_id).where(
-            ProcessEvent.center_id == write.center_id, ProcessEvent.client_id.in_(client_ids)
-        )
-    )
+    session, center_id = write.session, write.center_id
     results = {
-        client_id: EventResult(client_id=client_id, outcome=EventOutcome.DUPLICATE)
-        for client_id in filter(None, applied_ids)
+        event.client_id: EventResult(client_id=event.client_id, outcome=EventOutcome.DUPLICATE)
+        for event in find_records(session, ProcessEvent.client_id, center_id, client_ids)
     }
-    refusals = write.session.scalars(
-        select(RefusedEvent).where(
-            RefusedEvent.center_id == write.center_id, RefusedEvent.client_id.in_(client_ids)
-        )
-    )
+    refusals = find_records(session, RefusedEvent.client_id, center_id, client_ids)
     results.update((refusal.client_id, EventResult.model_validate(refusal)) for refusal in refusals)
     return results
 

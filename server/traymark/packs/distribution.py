@@ -5,13 +5,14 @@ Each function makes all of its checks before its first change, so a refusal chan
 
 from dataclasses import replace
 from datetime import date, datetime
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import func, select
 
 from traymark.accounts.audit import record_audit_entry
 from traymark.accounts.models import AuditAction
 from traymark.catalog.rates import RateHistory
+from traymark.core.bulk import queue_insert
 from traymark.core.clock import get_local_date
 from traymark.core.errors import ConflictError
 from traymark.core.writes import Write
@@ -80,17 +81,19 @@ def check_dispatch(context: BatchContext, pack: Pack, event: DispatchedEvent) ->
 def record_revenue(
     write: Write, pack: Pack, rates: RateHistory, *, client_id: UUID, dept_id: UUID, at: datetime
 ) -> None:
-    write.session.add(
-        Dispatch(
-            center_id=write.center_id,
-            client_id=client_id,
-            pack_id=pack.id,
-            template_id=pack.template_id,
-            dept_id=dept_id,
-            at=at,
-            rate_cents=rates.get_rate_cents(pack.template_id, dept_id, at),
-            instrument_count=pack.instrument_count,
-        )
+    queue_insert(
+        write.session,
+        Dispatch,
+        id=uuid4(),
+        center_id=write.center_id,
+        client_id=client_id,
+        pack_id=pack.id,
+        template_id=pack.template_id,
+        dept_id=dept_id,
+        at=at,
+        rate_cents=rates.get_rate_cents(pack.template_id, dept_id, at),
+        instrument_count=pack.instrument_count,
+        is_void=False,
     )
 
 

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
+from traymark.core.bulk import queue_insert
 from traymark.core.errors import ConflictError
 from traymark.core.writes import Write
 from traymark.packs.errors import PackErrorCode
@@ -51,20 +52,20 @@ def apply_event(write: Write, pack: Pack, event_type: EventType, values: EventVa
 def append_event(write: Write, pack: Pack, event_type: EventType, values: EventValues) -> None:
     """Store an event without a transition. Only the first event of a new pack needs this."""
     details = values.details.model_dump(mode="json", exclude_none=True) if values.details else {}
-    write.session.add(
-        ProcessEvent(
-            center_id=write.center_id,
-            pack_id=pack.id,
-            type=event_type,
-            at=values.at,
-            received_at=write.now,
-            user_id=values.user_id,
-            sent_by=values.sent_by,
-            client_id=values.client_id,
-            dept_id=values.dept_id,
-            load_id=values.load_id,
-            note=values.note,
-            signature_media_id=values.signature_media_id,
-            details=details,
-        )
+    queue_insert(
+        write.session,
+        ProcessEvent,
+        center_id=write.center_id,
+        pack_id=pack.id,
+        type=event_type,
+        at=values.at,
+        received_at=write.now,
+        user_id=values.user_id,
+        sent_by=values.sent_by,
+        client_id=values.client_id,
+        dept_id=values.dept_id,
+        load_id=values.load_id,
+        note=values.note,
+        signature_media_id=values.signature_media_id,
+        details=details,
     )

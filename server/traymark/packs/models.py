@@ -31,6 +31,7 @@ class Pack(SyncedRecord, kw_only=True):
         Index(None, "dept_id", postgresql_where=text("dept_id IS NOT NULL")),
     )
     sync_topic: ClassVar[str] = "pack"
+    is_updated_in_bulk: ClassVar[bool] = True
 
     barcode: Mapped[str]
     template_id: Mapped[UUID] = mapped_column(reference_table("set_templates"))
