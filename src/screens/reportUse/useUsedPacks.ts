@@ -40,7 +40,7 @@ export function useUsedPacks(onPatientCode: (code: string) => void): UsedPacks {
   const findReason = (result: ScanResult) => findStopReason(result, clock.getExpiryCheckTime());
 
   function confirmPack({ barcode, pack }: ScanResult, reason: StopReason): void {
-    if (pack?.barcode === barcode) list.removePack(pack);
+    if (pack?.barcode === barcode) list.removePacks([pack]);
     const name = pack?.name ?? t('trace.pack.unknownName');
     confirmed.setValue([{ barcode, name, reason }, ...listOtherPacks(barcode)]);
     if (reason === 'undispatched') return list.clearFeedback();
