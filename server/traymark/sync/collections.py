@@ -46,7 +46,9 @@ COLLECTIONS = {
     "equipment": Collection(Equipment),
     "loads": Collection(Load, Load.result == LoadResult.RUNNING),
     "alarms": Collection(Alarm, Alarm.ack_at.is_(None)),
-    "issues": Collection(QualityIssue, QualityIssue.status != IssueStatus.CLOSED),
+    "issues": Collection(
+        QualityIssue, QualityIssue.status.in_([IssueStatus.OPEN, IssueStatus.INVESTIGATING])
+    ),
     "refused_events": Collection(RefusedEvent, RefusedEvent.resolution.is_(None)),
     "packs": Collection(Pack, Pack.is_in_working_set.expression),
 }
