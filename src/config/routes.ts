@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { EquipmentKind, Permission } from '@/generated/api';
+import type { DispatchOutcome, EquipmentKind, Permission } from '@/generated/api';
 
 /** Every screen and its parameters. */
 export type RouteParams = {
@@ -39,7 +39,14 @@ export type RouteParams = {
 
   Costs: { month?: string } | undefined;
   Statement: { departmentId: string; month: string };
+  StatementDispatches: {
+    departmentId: string;
+    month: string;
+    title: string;
+    filter?: { templateId: string; name: string; rateCents: number } | { outcome: DispatchOutcome };
+  };
   CostEntries: { month: string };
+  CopyCosts: { month: string };
   Rates: { templateId?: string } | undefined;
   Import: { kind?: 'departments' | 'templates' } | undefined;
 

@@ -128,13 +128,6 @@ def get_service_rates(
         return service_rates.list_template_rates(session, actor.center.id, query)
 
 
-@router.get("/service-rates/{template_id}")
-def get_template_rates(template_id: UUID, actor: CostsActor) -> TemplateRates:
-    with open_session() as session:
-        template = get_record(session, SetTemplate, actor.center.id, template_id)
-        return service_rates.load_template_rates(session, actor.center.id, [template])[0]
-
-
 @router.get("/service-rates/{template_id}/changes")
 def get_rate_changes(
     template_id: UUID, query: Annotated[PageQuery, Query()], actor: CostsActor

@@ -181,7 +181,6 @@ class CostEntryRead(Schema):
 
 
 class TemplateRatesQuery(Schema):
-    search: Name | None = None
     cursor: UUID | None = None
     limit: PageSize = DEFAULT_PAGE_SIZE
 

@@ -70,21 +70,16 @@ def load_template_rates(
 
 
 def list_template_rates(
-    session: Session, center_id: UUID, filters: TemplateRatesQuery
+    session: Session, center_id: UUID, page: TemplateRatesQuery
 ) -> Page[TemplateRates]:
     """List the templates by code. The cursor is the id of the page's last template."""
     query = select(SetTemplate).where(SetTemplate.center_id == center_id)
-    if filters.search:
-        query = query.where(
-            SetTemplate.name.icontains(filters.search, autoescape=True)
-            | SetTemplate.code.icontains(filters.search, autoescape=True)
-        )
-    if filters.cursor:
-        last_code = get_record(session, SetTemplate, center_id, filters.cursor).code
+    if page.cursor:
+        last_code = get_record(session, SetTemplate, center_id, page.cursor).code
         query = query.where(SetTemplate.code > last_code)
-    templates = session.scalars(query.order_by(SetTemplate.code).limit(filters.limit + 1)).all()
-    items = load_template_rates(session, center_id, templates[: filters.limit])
-    has_more = len(templates) > filters.limit
+    templates = session.scalars(query.order_by(SetTemplate.code).limit(page.limit + 1)).all()
+    items = load_template_rates(session, center_id, templates[: page.limit])
+    has_more = len(templates) > page.limit
     return Page(items=items, next_cursor=str(items[-1].template_id) if has_more else None)
 
 

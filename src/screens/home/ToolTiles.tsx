@@ -10,6 +10,8 @@ import { useCardStyle } from '@/components/layout/Card';
 import { Row } from '@/components/layout/Stack';
 import { SECTION_PERMISSIONS } from '@/config/sections';
 import { hasPermission, usePermission, useSession } from '@/security/useSession';
+import { useCostReport, useCurrentMonth } from '@/state/costs';
+import { useFormatter } from '@/state/formatter';
 import { useCollection } from '@/state/workingSet';
 import type { Tone } from '@/theme/colors';
 import { SECTION_APPEARANCES } from '@/theme/icons';
@@ -33,6 +35,14 @@ interface ToolSummary {
   tone?: Tone;
 }
 
+function useCostsSummary(): ToolSummary {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const totals = useCostReport(useCurrentMonth()).data?.current;
+  if (!totals?.revenueCents && !totals?.costCents) return { text: t('home.costs') };
+  return { text: t('costs.homeMargin', { amount: formatter.formatMoney(totals.marginCents) }) };
+}
+
 function useToolSummaries(): Record<ToolName, ToolSummary> {
   const { t } = useTranslation();
   const canTracePatients = usePermission('trace_patient');
@@ -45,7 +55,7 @@ function useToolSummaries(): Record<ToolName, ToolSummary> {
     },
     Equipment: { text: t('home.equipment') },
     Environment: { text: t('home.environment') },
-    Costs: { text: t('home.costs') },
+    Costs: useCostsSummary(),
     Admin: { text: t('home.admin') },
   };
 }

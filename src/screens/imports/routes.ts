@@ -1,3 +1,8 @@
 import type { RouteDefinition } from '@/config/routes';
+import { SECTION_PERMISSIONS } from '@/config/sections';
 
-export const importsRoutes: RouteDefinition[] = [];
+import { ImportScreen } from './ImportScreen';
+
+export const importsRoutes: RouteDefinition[] = [
+  { name: 'Import', component: ImportScreen, permissions: SECTION_PERMISSIONS.Admin },
+];
