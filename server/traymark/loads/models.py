@@ -69,8 +69,6 @@ class Load(SyncedRecord, kw_only=True):
         build_sync_index(),
         Index(None, "center_id", "started_at", "id"),
         Index(None, "center_id", "result", "started_at"),
-        Index(None, "center_id", "started_at", postgresql_where=text("recalled_at IS NOT NULL")),
-        Index(None, "center_id", "result", "started_at"),
         Index(None, "center_id", postgresql_where=text("recalled_at IS NOT NULL")),
         Index(None, "equipment_id", "started_at"),
         Index(None, "equipment_id", "ended_at"),
