@@ -1200,19 +1200,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_loads_center_id_result_started_at"),
-        "loads",
-        ["center_id", "result", "started_at"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_loads_center_id_started_at"),
-        "loads",
-        ["center_id", "started_at"],
-        unique=False,
-        postgresql_where=sa.text("recalled_at IS NOT NULL"),
-    )
-    op.create_index(
         op.f("ix_loads_center_id_started_at_id"),
         "loads",
         ["center_id", "started_at", "id"],

@@ -57,6 +57,14 @@ class RequestLogMiddleware:
             logger.log(level, "Request", extra={"fields": fields})
 
 
+def is_plain_body_limit_error(message: Message) -> bool:
+    return (
+        message["type"] == "http.response.start"
+        and message["status"] == 413
+        and Headers(raw=message["headers"]).get("Content-Type") != "application/json"
+    )
+
+
 @dataclass(frozen=True)
 class BodyLimitErrorMiddleware:
     """Replaces the plain-text 413 of Starlette's body limit, which bypasses exception handlers."""
@@ -68,7 +76,7 @@ class BodyLimitErrorMiddleware:
 
         async def send_or_replace(message: Message) -> None:
             nonlocal is_replaced
-            if message["type"] == "http.response.start" and message["status"] == 413:
+            if is_plain_body_limit_error(message):
                 is_replaced = True
                 detail = f"The request body is over the size limit of {scope['path']}"
                 response = build_error_response(413, CoreErrorCode.BODY_TOO_LARGE, detail)
