@@ -21,6 +21,7 @@ from traymark.media import schemas as media_schemas
 from traymark.packs import event_schemas
 from traymark.packs.batches import EVENT_PERMISSIONS
 from traymark.packs.transitions import TRANSITIONS
+from traymark.quality.schemas import MAX_REPORTED_LINKS
 from traymark.trace.patient_schemas import MAX_SEARCH_DAYS
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
@@ -65,6 +66,7 @@ def build_rules_module() -> str:
             "maxSearchDays": MAX_SEARCH_DAYS,
             "maxImportBytes": import_schemas.MAX_IMPORT_BYTES,
             "maxImportRows": import_schemas.MAX_IMPORT_ROWS,
+            "maxReportedLinks": MAX_REPORTED_LINKS,
             "maxMediaBytes": media_schemas.MAX_MEDIA_BYTES,
             "maxVideoSeconds": media_schemas.MAX_VIDEO_SECONDS,
             "maxAudioSeconds": media_schemas.MAX_AUDIO_SECONDS,

@@ -28,8 +28,10 @@ export type RouteParams = {
 
   Quality: { issueId?: string } | undefined;
   ReportIssue: { packId?: string; barcode?: string; loadId?: string } | undefined;
-  Recall: { barcode: string } | { loadId: string } | { equipmentId: string };
+  Recall: { barcode: string } | { loadId: string } | { equipmentId: string; loadId?: string };
   RecallProgress: { issueId: string };
+  StartRecall: undefined;
+  FollowUp: { issueId: string };
 
   Equipment: undefined;
   EquipmentDetail: { equipmentId: string };

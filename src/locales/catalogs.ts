@@ -14,6 +14,7 @@ import * as loads from './loads';
 import * as media from './media';
 import * as pack from './pack';
 import * as quality from './quality';
+import * as recall from './recall';
 import * as reportUse from './reportUse';
 import * as scan from './scan';
 import * as signIn from './signIn';
@@ -39,6 +40,7 @@ const catalogs = {
   media,
   pack,
   quality,
+  recall,
   reportUse,
   scan,
   signIn,

@@ -183,3 +183,11 @@ def test_media_of_many_owners_load_in_one_statement(center):
 
     assert [media_by_owner[owner][0].id for owner in owner_ids] == list(map(UUID, media_ids))
     assert len(statements) == 1
+
+
+def test_attachment_advances_the_change_number_that_devices_watch(center):
+    change_number = center.admin.get("/sync").json()["changeNumber"]
+
+    upload_media(center.admin)
+
+    assert center.admin.get("/sync").json()["changeNumber"] > change_number

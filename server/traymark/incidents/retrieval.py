@@ -93,7 +93,10 @@ def add_to_groups(
         return
     dept_ids: list[UUID | None] = [*affected.dept_ids] or [None]
     for dept_id in dept_ids:
-        group = groups.setdefault(dept_id, RetrievalGroup(dept_id=dept_id))
+        empty_group = RetrievalGroup(
+            dept_id=dept_id, to_fetch=[], retrieved=[], use_not_reported=[]
+        )
+        group = groups.setdefault(dept_id, empty_group)
         rows_by_state = {
             RetrievalState.TO_FETCH: group.to_fetch,
             RetrievalState.RETRIEVED: group.retrieved,

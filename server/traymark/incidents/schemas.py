@@ -76,9 +76,9 @@ class RetrievalGroup(Schema):
     """A department's packs. A pack that was dispatched to two departments is in both groups."""
 
     dept_id: UUID | None = Field(description="Null for the center itself")
-    to_fetch: list[RetrievalPack] = []
-    retrieved: list[RetrievalPack] = []
-    use_not_reported: list[RetrievalPack] = []
+    to_fetch: list[RetrievalPack]
+    retrieved: list[RetrievalPack]
+    use_not_reported: list[RetrievalPack]
 
 
 class RecallProgress(Schema):

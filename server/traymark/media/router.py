@@ -13,9 +13,10 @@ from traymark.core.clock import get_current_time
 from traymark.core.database import open_session
 from traymark.core.errors import CoreErrorCode, InvalidInputError, NotFoundError
 from traymark.core.records import get_record
+from traymark.core.writes import open_write
 from traymark.media.errors import MediaStorageError
 from traymark.media.files import get_media_path
-from traymark.media.models import Media
+from traymark.media.models import Media, MediaKind
 from traymark.media.schemas import MAX_MEDIA_BYTES, MediaForm, MediaRead, build_inline_schema
 from traymark.media.storage import store_media
 
@@ -67,7 +68,11 @@ def post_media(actor: AnyActor, form: Annotated[MediaForm, Depends(read_media_fo
         media = store_media(
             session, form, form.file.file, uploader=actor.user, now=get_current_time()
         )
-        return MediaRead.model_validate(media)
+    if media.kind is not MediaKind.SIGNATURE:
+        # An attachment arrives after its record, which other devices may already be showing.
+        with open_write(actor.center.id) as write:
+            write.topics.add("pack")
+    return MediaRead.model_validate(media)
 
 
 @router.get("/media/{media_id}", response_class=FileResponse)

@@ -9,6 +9,7 @@ import { useSyncSummary } from '@/state/syncStatus';
 import { useCurrentTime } from '@/state/time';
 import { useCollection } from '@/state/workingSet';
 
+import { RecallNotice } from './RecallNotice';
 import type { StationCounts } from './stationCounts';
 
 /** What needs attention, for the roles that can act on it. */
@@ -19,28 +20,19 @@ export function Notices({ counts }: { counts: StationCounts }): ReactElement {
   const canManageQuality = usePermission('manage_quality');
   const canSterilize = usePermission('sterilize');
   const canDispatch = usePermission('dispatch');
-  const recalls = [...useCollection('issues').values()].filter(
-    ({ origin }) => origin === 'load_recall' || origin === 'biological_recall',
-  );
   const finishedLoads = [...useCollection('loads').values()].filter(
     (load) => load.kind === 'sterilize' && !load.endedAt && Date.parse(load.expectedEndAt) <= now,
   );
   const centerRefusalCount = useCollection('refusedEvents').size;
   const { refusedCount } = useSyncSummary();
   const reviewCount = Math.max(refusedCount, canManageQuality ? centerRefusalCount : 0);
-  const linkTo = (route: 'Quality' | 'Sync' | 'Sterilize' | 'Stock') => ({
+  const linkTo = (route: 'Sync' | 'Sterilize' | 'Stock') => ({
     label: t('home.review'),
     onPress: () => navigation.navigate(route),
   });
   return (
     <>
-      {recalls.length > 0 && (
-        <Banner
-          tone="red"
-          title={`${t('home.openRecalls', { count: recalls.length })} ${counts.recalled ? t('home.recalledPacks', { count: counts.recalled }) : ''}`}
-          action={canManageQuality ? linkTo('Quality') : undefined}
-        />
-      )}
+      <RecallNotice recalledCount={counts.recalled} />
       {reviewCount > 0 && (
         <Banner
           tone="amber"

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatLoadName } from '@/domain/loadText';
+import type { IssueLoad } from '@/generated/api';
+import { useCollection } from '@/state/workingSet';
+
+export interface RecallNames {
+  getLoadName(load: Pick<IssueLoad, 'equipmentId' | 'cycleNo' | 'program'>): string;
+  /** Null is the center itself. */
+  getLocationName(departmentId: string | null): string;
+  getUserName(userId: string): string;
+}
+
+/** Names the records that issues and recalls refer to by id, from the working set. */
+export function useRecallNames(): RecallNames {
+  const { t } = useTranslation();
+  const equipment = useCollection('equipment');
+  const departments = useCollection('departments');
+  const staff = useCollection('staff');
+  return {
+    getLoadName: (load) =>
+      formatLoadName({
+        ...load,
+        equipmentName: equipment.get(load.equipmentId ?? '')?.name ?? null,
+      }),
+    getLocationName: (departmentId) =>
+      departmentId === null
+        ? t('recall.inCenter')
+        : (departments.get(departmentId)?.name ?? t('recall.followUp.unknownDepartment')),
+    getUserName: (userId) => staff.get(userId)?.displayName ?? '',
+  };
+}

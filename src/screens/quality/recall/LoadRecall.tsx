@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { MainAction } from '@/components/controls/MainAction';
+import { Banner } from '@/components/feedback/Banner';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { FormNoteField } from '@/components/forms/FormFields';
+import { Card } from '@/components/layout/Card';
+import { PageLayout } from '@/components/layout/PageLayout';
+import { Screen } from '@/components/layout/Screen';
+import { useRecallNames } from '@/components/recall/useRecallNames';
+import { useDevice } from '@/device/DeviceContext';
+import { requireText } from '@/domain/fields';
+import { LIMITS } from '@/generated/rules';
+import { useServerMutation } from '@/state/mutations';
+import { useLoadRecallScope } from '@/state/recalls';
+import { showToast } from '@/state/toast';
+
+import { ScopeCard, useOpenProgress } from './scopeParts';
+import { RECALL_ICON } from '../issueAppearance';
+
+const loadRecallSchema = z.object({ note: requireText(LIMITS.maxNoteLength) });
+
+export function LoadRecall({ loadId }: { loadId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { getLoadName } = useRecallNames();
+  const openProgress = useOpenProgress();
+  // It becomes the id of the recall's issue, and makes a retry harmless.
+  const [clientId] = useState(useDevice().createUuid);
+  const scopeQuery = useLoadRecallScope(loadId);
+  const load = scopeQuery.data?.loads[0];
+  const count = scopeQuery.data?.recalledPackCount;
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(loadRecallSchema),
+    defaultValues: { note: '' },
+  });
+  const recall = useServerMutation((note: string, api) =>
+    api.post('/loads/{load_id}/recall', { path: { load_id: loadId }, body: { clientId, note } }),
+  );
+  const confirmRecall = handleSubmit(({ note }) =>
+    recall.mutate(note, {
+      onSuccess: () => {
+        showToast(t('recall.done'));
+        openProgress(clientId);
+      },
+    }),
+  );
+  const earlierIssueId = recall.isPending || recall.isSuccess ? null : load?.recallIssueId;
+  return (
+    <Screen title={t('recall.load.title')} subtitle={load && getLoadName(load)}>
+      {earlierIssueId ? (
+        <EmptyState
+          icon={RECALL_ICON}
+          tone="red"
+          title={t('recall.load.alreadyRecalled')}
+          action={{ label: t('recall.progress.open'), onPress: () => openProgress(earlierIssueId) }}
+        />
+      ) : (
+        <PageLayout
+          side={
+            <>
+              <Card>
+                <FormNoteField
+                  control={control}
+                  name="note"
+                  label={t('recall.reason')}
+                  suggestions={Object.values(t('recall.load.notes', { returnObjects: true }))}
+                />
+              </Card>
+              <Banner tone="amber" message={t('recall.irreversible')} />
+            </>
+          }
+          footer={
+            <MainAction
+              variant="danger"
+              label={count ? t('recall.load.confirm', { count }) : t('recall.load.confirmEmpty')}
+              isDisabled={!load}
+              mutation={recall}
+              onPress={confirmRecall}
+            />
+          }
+        >
+          <ScopeCard query={scopeQuery} />
+        </PageLayout>
+      )}
+    </Screen>
+  );
+}
