@@ -34,6 +34,9 @@ export const en = {
   },
   stock: {
     title: 'Stock',
+    nearExpiryTitle: 'Expire within {{days}} days',
+    sendFirst: 'Send these first.',
+    noneNearExpiry: 'Nothing in the store is near its expiry.',
     firstExpiry: 'First expiry {{date}}',
     nearExpiry: '{{count}} near expiry',
     empty: 'The store is empty',
@@ -72,6 +75,9 @@ export const zh: Translation<typeof en> = {
   },
   stock: {
     title: '库存',
+    nearExpiryTitle: '{{days}} 天内过期',
+    sendFirst: '请优先发放这些包。',
+    noneNearExpiry: '库内没有临期的包。',
     firstExpiry: '最早 {{date}} 失效',
     nearExpiry: '{{count}} 包临期',
     empty: '库内没有无菌包',

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeError } from '@/lib/api/errors';
@@ -6,6 +6,7 @@ import { useIsReadOnly } from '@/state/syncStatus';
 
 import { Button, type ButtonProps } from './Button';
 import { Banner } from '../feedback/Banner';
+import { RevealFormContext } from '../layout/RevealFormContext';
 import { Stack } from '../layout/Stack';
 
 interface MainActionProps extends ButtonProps {
@@ -14,9 +15,10 @@ interface MainActionProps extends ButtonProps {
 }
 
 /** A screen's saving action. It is disabled while the app is read-only. */
-export function MainAction({ mutation, isDisabled, ...props }: MainActionProps): ReactElement {
+export function MainAction({ mutation, isDisabled, onPress, ...props }: MainActionProps): ReactElement {
   const { t } = useTranslation();
   const isReadOnly = useIsReadOnly();
+  const revealForm = use(RevealFormContext);
   return (
     <Stack gap="sm">
       {mutation.error ? (
@@ -27,6 +29,10 @@ export function MainAction({ mutation, isDisabled, ...props }: MainActionProps):
         isLarge
         isBusy={mutation.isPending}
         isDisabled={isDisabled || isReadOnly}
+        onPress={() => {
+ revealForm();
+ onPress();
+}}
         {...props}
       />
     </Stack>

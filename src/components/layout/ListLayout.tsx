@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '@/theme/tokens';
@@ -7,6 +7,7 @@ import { useIsWide, useTheme } from '@/theme/useTheme';
 
 import { Card } from './Card';
 import { FormPane, PinnedFooter, usePagePadding } from './panes';
+import { RevealFormContext } from './RevealFormContext';
 import { Row, Stack } from './Stack';
 
 interface ListLayoutProps<Item> {
@@ -84,6 +85,8 @@ function NarrowListLayout<Item>(props: ListLayoutProps<Item>): ReactElement {
   const { top, header, renderItem, empty, leadingForm, form, footer } = props;
   const { colors } = useTheme();
   const pagePadding = usePagePadding(Boolean(footer));
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const revealForm = () => form && listRef.current?.scrollToEnd();
   const slice = [styles.slice, { backgroundColor: colors.card, borderColor: colors.divider }];
   return (
     <>
@@ -95,6 +98,7 @@ function NarrowListLayout<Item>(props: ListLayoutProps<Item>): ReactElement {
       <FlashList
         key={props.listKey}
         {...getListProps(props)}
+        ref={listRef}
         contentContainerStyle={{ ...pagePadding, paddingTop: top ? 0 : spacing.lg }}
         renderItem={({ item, index }) => (
           <View style={slice}>
@@ -117,7 +121,7 @@ function NarrowListLayout<Item>(props: ListLayoutProps<Item>): ReactElement {
           </Stack>
         }
       />
-      {footer ? <PinnedFooter>{footer}</PinnedFooter> : null}
+      <RevealFormContext value={revealForm}>{footer ? <PinnedFooter>{footer}</PinnedFooter> : null}</RevealFormContext>
     </>
   );
 }

@@ -24,7 +24,10 @@ import { type CountStation, useCount } from './useCount';
 
 function ConfirmAction({ station }: { station: CountStation }): ReactElement {
   const { t } = useTranslation();
-  const { problem, note, sheet, mutation, confirmCount } = station;
+  const isWide = useIsWide();
+  const { problem, isNoteMissing, sheet, mutation, confirmCount } = station;
+  // On a phone the note is out of view, so the button stays enabled and a tap scrolls to it.
+  const isDisabled = sheet.hasErrors || (isNoteMissing && isWide);
   return (
     <>
       {problem && <Text variant="small">{t('count.opensIssue')}</Text>}
@@ -32,7 +35,7 @@ function ConfirmAction({ station }: { station: CountStation }): ReactElement {
         mutation={mutation}
         icon="check"
         label={t(problem ? 'count.confirm' : 'count.allPresent')}
-        isDisabled={sheet.hasErrors || (problem !== null && !note.trim())}
+        isDisabled={isDisabled}
         onPress={confirmCount}
       />
     </>

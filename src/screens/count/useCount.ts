@@ -26,6 +26,7 @@ export interface CountStation {
   sheet: CountSheet;
   problem: CountProblem | null;
   note: string;
+  isNoteMissing: boolean;
   attachments: Attachment[];
   mutation: UseMutationResult<void, Error, PackRead>;
   scanCode(code: string): void;
@@ -46,6 +47,7 @@ export function useCount(): CountStation {
   const sheet = readCountSheet(revision?.items ?? [], draft.value.quantities);
   const problem = draft.value.problem ?? (sheet.differences.length > 0 ? 'missing_item' : null);
   const note = draft.value.note;
+  const isNoteMissing = problem !== null && !note.trim();
 
   function updateDraft(changes: Partial<CountDraft>): void {
     draft.setValue({ ...draft.getValue(), ...changes });
@@ -90,7 +92,7 @@ export function useCount(): CountStation {
   function confirmCount(): void {
     const result = scanner.checkCode('count', draft.value.barcode);
     if (result.problem) scanner.showFeedback('refused', scanner.describeRefusal(result));
-    else mutation.mutate(result.pack);
+    else if (!isNoteMissing) mutation.mutate(result.pack);
   }
 
   return {
@@ -99,6 +101,7 @@ export function useCount(): CountStation {
     sheet,
     problem,
     note,
+    isNoteMissing,
     attachments,
     mutation,
     scanCode,

@@ -19,6 +19,8 @@ import { useExpiryCheckTime } from '@/state/time';
 import { useDepartmentName, useWaitingPacks } from '@/state/workingSet';
 import { useIsWide } from '@/theme/useTheme';
 
+import { StockSummary } from './StockSummary';
+
 function StockRow({ group, onPress }: { group: StockGroup; onPress(): void }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -56,6 +58,7 @@ export function StockScreen(): ReactElement {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const getDepartmentName = useDepartmentName();
+  const isWide = useIsWide();
   const stock = useWaitingPacks('dispatch');
   const now = useExpiryCheckTime();
   const [query, setQuery] = useState('');
@@ -77,6 +80,7 @@ export function StockScreen(): ReactElement {
         items={filterBySearch(groups, query, (group) => group.name)}
         getKey={(group) => group.templateId}
         renderItem={(group) => <StockRow group={group} onPress={() => setOpenGroup(group)} />}
+        form={isWide && <StockSummary stock={stock} />}
         empty={
           query ? (
             <EmptyState icon="magnify" title={t('common.noMatches')} />
