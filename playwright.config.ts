@@ -24,6 +24,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e', testMatch: '*.spec.ts' },
+    { name: 'benchmarks', testDir: 'test/benchmarks', testMatch: '*.spec.ts' },
     { name: 'demo-data', testDir: 'test/screenshots', testMatch: 'demoData.setup.ts' },
     {
       name: 'screenshots',

@@ -15,7 +15,12 @@ interface MainActionProps extends ButtonProps {
 }
 
 /** A screen's saving action. It is disabled while the app is read-only. */
-export function MainAction({ mutation, isDisabled, onPress, ...props }: MainActionProps): ReactElement {
+export function MainAction({
+  mutation,
+  isDisabled,
+  onPress,
+  ...props
+}: MainActionProps): ReactElement {
   const { t } = useTranslation();
   const isReadOnly = useIsReadOnly();
   const revealForm = use(RevealFormContext);
@@ -30,9 +35,9 @@ export function MainAction({ mutation, isDisabled, onPress, ...props }: MainActi
         isBusy={mutation.isPending}
         isDisabled={isDisabled || isReadOnly}
         onPress={() => {
- revealForm();
- onPress();
-}}
+          revealForm();
+          onPress();
+        }}
         {...props}
       />
     </Stack>

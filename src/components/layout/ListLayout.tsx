@@ -121,7 +121,9 @@ function NarrowListLayout<Item>(props: ListLayoutProps<Item>): ReactElement {
           </Stack>
         }
       />
-      <RevealFormContext value={revealForm}>{footer ? <PinnedFooter>{footer}</PinnedFooter> : null}</RevealFormContext>
+      <RevealFormContext value={revealForm}>
+        {footer ? <PinnedFooter>{footer}</PinnedFooter> : null}
+      </RevealFormContext>
     </>
   );
 }

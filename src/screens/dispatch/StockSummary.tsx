@@ -20,13 +20,25 @@ export function StockSummary({ stock }: { stock: readonly PackRead[] }): ReactEl
   const packs = sortByExpiry(stock.filter((pack) => isNearExpiry(pack, now)));
   return (
     <>
-      <SheetProgress label={t('dispatch.stock.nearExpiryTitle', { days: NEAR_EXPIRY_DAYS })} value={packs.length} total={stock.length} tone="amber" />
-      <Text variant="small">{t(packs.length > 0 ? 'dispatch.stock.sendFirst' : 'dispatch.stock.noneNearExpiry')}</Text>
+      <SheetProgress
+        label={t('dispatch.stock.nearExpiryTitle', { days: NEAR_EXPIRY_DAYS })}
+        value={packs.length}
+        total={stock.length}
+        tone="amber"
+      />
+      <Text variant="small">
+        {t(packs.length > 0 ? 'dispatch.stock.sendFirst' : 'dispatch.stock.noneNearExpiry')}
+      </Text>
       {packs.slice(0, MAX_LISTED_PACKS).map(({ id, name, barcode, expiresAt }) => (
         <Stack key={id} gap="none">
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="small">
-            <BarcodeLine barcode={barcode} details={t('dispatch.validUntil', { date: formatter.formatShortDate(expiresAt ?? now) })} />
+            <BarcodeLine
+              barcode={barcode}
+              details={t('dispatch.validUntil', {
+                date: formatter.formatShortDate(expiresAt ?? now),
+              })}
+            />
           </Text>
         </Stack>
       ))}
