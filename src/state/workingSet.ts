@@ -61,3 +61,9 @@ export function useDepartmentName(): (departmentId: string | null | undefined) =
   const { t } = useTranslation();
   return (departmentId) => departments.get(departmentId ?? '')?.name ?? t('terms.centerStock');
 }
+
+/** Returns a function that names a member of staff. */
+export function useStaffName(): (userId: string | null) => string {
+  const staff = useCollection('staff');
+  return (userId) => staff.get(userId ?? '')?.displayName ?? '';
+}

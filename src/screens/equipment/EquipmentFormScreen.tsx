@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +12,7 @@ import {
   FormDateField,
   FormTextField,
 } from '@/components/forms/FormFields';
+import { useSaveEffect } from '@/components/forms/useSaveEffect';
 import { Card } from '@/components/layout/Card';
 import { PageLayout } from '@/components/layout/PageLayout';
 import { Screen } from '@/components/layout/Screen';
@@ -20,7 +21,6 @@ import type { ScreenProps } from '@/config/routes';
 import type { EquipmentUpdate } from '@/generated/api';
 import { useServerMutation } from '@/state/mutations';
 import { useToday } from '@/state/time';
-import { showToast } from '@/state/toast';
 import { useCollection } from '@/state/workingSet';
 
 import { EQUIPMENT_KINDS, KIND_APPEARANCES } from './kinds';
@@ -53,11 +53,7 @@ export function EquipmentFormScreen({ route }: ScreenProps<'EquipmentForm'>): Re
         })
       : api.post('/equipment', { body: values }),
   );
-  useEffect(() => {
-    if (!save.isSuccess) return;
-    showToast(t('common.saved'));
-    navigation.goBack();
-  }, [save.isSuccess, navigation, t]);
+  useSaveEffect(save, t('common.saved'), navigation.goBack);
 
   return (
     <Screen title={t(original ? 'equipment.edit' : 'equipment.add')} subtitle={original?.name}>

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { allowText, requireChoice, requireInteger, requireText } from '@/domain/fields';
-import type { EquipmentKind } from '@/generated/api';
+import type { ChecklistItem, ChecklistResult, EquipmentKind } from '@/generated/api';
 import { LIMITS } from '@/generated/rules';
 import { i18n } from '@/locales/i18n';
 
@@ -30,3 +30,17 @@ export function buildMaintenanceSchema(today: string, lastMaintAt: string) {
     notes: requireText(LIMITS.maxNoteLength),
   });
 }
+
+export const takeOutSchema = z.object({ note: requireText(LIMITS.maxNoteLength) });
+
+export const inspectionSchema = z
+  .object({
+    checklist: z
+      .array(z.object({ item: z.custom<ChecklistItem>(), result: requireChoice<ChecklistResult>() }))
+      .refine((lines) => lines.some(({ result }) => result !== 'not_applicable')),
+    notes: allowText(LIMITS.maxNoteLength),
+  })
+  .refine(({ checklist, notes }) => notes || checklist.every(({ result }) => result !== 'fail'), {
+    path: ['notes'],
+    error: () => i18n.t('equipment.errors.inspection_notes_required'),
+  });
