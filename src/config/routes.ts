@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { DispatchOutcome, EquipmentKind, Permission } from '@/generated/api';
+import type { DispatchOutcome, EquipmentKind, EquipmentRead, Permission, RoomRead } from '@/generated/api';
 
 /** Every screen and its parameters. */
 export type RouteParams = {
@@ -36,8 +36,13 @@ export type RouteParams = {
   Equipment: undefined;
   EquipmentDetail: { equipmentId: string };
   EquipmentForm: { equipmentId?: string; kind?: EquipmentKind } | undefined;
+  InspectionForm: { equipment: EquipmentRead };
   Environment: undefined;
-  Alarms: { alarmId?: string } | undefined;
+  Room: { roomId: string };
+  RoomForm: { room: RoomRead } | undefined;
+  Gateways: undefined;
+  Alarms: undefined;
+  Alarm: { alarmId: string };
 
   Costs: { month?: string } | undefined;
   Statement: { departmentId: string; month: string };

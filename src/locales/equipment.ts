@@ -1,7 +1,6 @@
 import type { Translation } from './translation';
 
 export const en = {
-  subtitle: 'Inspections and maintenance',
   add: 'Add equipment',
   edit: 'Edit equipment',
   emptyTitle: 'No equipment yet',
@@ -10,7 +9,7 @@ export const en = {
   missing: 'This machine is not on this device yet',
   dueCount: '{{count}} due',
   outCount: '{{count}} out of service',
-  nearCount: '{{count}} due for maintenance soon',
+  nearCount: '{{count}} due soon',
   kind: { washer: 'Washer', sterilizer: 'Sterilizer', sealer: 'Sealer', other: 'Other' },
   status: {
     in_service: 'In service',
@@ -147,7 +146,6 @@ export const en = {
 };
 
 export const zh: Translation<typeof en> = {
-  subtitle: '巡检与保养',
   add: '添加设备',
   edit: '编辑设备',
   emptyTitle: '还没有设备',

@@ -14,6 +14,7 @@ import { SECTION_APPEARANCES, type SectionName } from '@/theme/icons';
 import { buildNavigationTheme } from '@/theme/libraryThemes';
 import { useIsWide, useTheme } from '@/theme/useTheme';
 
+import { AlarmNotifier } from './AlarmNotifier';
 import { Rail } from './Rail';
 import { ROUTES } from './routes';
 
@@ -30,6 +31,7 @@ export function Navigator(): ReactElement {
   const isWide = useIsWide();
   const { user } = useSession();
   const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
   const [activeSection, setActiveSection] = useState<SectionName>('Home');
 
   function openSection(section: SectionName): void {
@@ -46,8 +48,10 @@ export function Navigator(): ReactElement {
       ref={navigationRef}
       theme={buildNavigationTheme(theme)}
       documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
       onStateChange={(state) => setActiveSection(findActiveSection(state))}
     >
+      {isReady && <AlarmNotifier onOpen={(alarmId) => navigationRef.navigate('Alarm', { alarmId })} />}
       {/* Dialogs render here, so that they can use the session and navigate. */}
       <Portal.Host>
         <Row gap="none" align="stretch" isFlexible>

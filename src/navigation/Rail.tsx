@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AlarmBadge } from '@/components/alarms/AlarmBadge';
 import { Icon } from '@/components/controls/Icon';
 import { Logo } from '@/components/controls/Logo';
 import { Text } from '@/components/controls/Text';
@@ -94,6 +95,7 @@ function RailItem({ section, isActive, onPress }: RailItemProps): ReactElement {
       >
         {t(`terms.section.${section}`)}
       </Text>
+      {section === 'Environment' && <AlarmBadge />}
     </Touchable>
   );
 }

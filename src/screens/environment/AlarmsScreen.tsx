@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 
 import { ChoiceField } from '@/components/controls/ChoiceField';
 import { Banner } from '@/components/feedback/Banner';
@@ -110,13 +111,24 @@ export function AlarmsScreen(): ReactElement {
 function PermissionNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { permissions } = useDevice();
-  if (useNotificationPermission().data !== false) return null;
+  const { data: isGranted, refetch } = useNotificationPermission();
+
+  function openSettings(): void {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      subscription.remove();
+      void refetch();
+    });
+    void permissions.openSettings();
+  }
+
+  if (isGranted !== false) return null;
   return (
     <Banner
       tone="amber"
       icon="bell-off-outline"
       message={t('environment.alarm.notificationsOff')}
-      action={{ label: t('environment.alarm.openSettings'), onPress: () => void permissions.openSettings() }}
+      action={{ label: t('environment.alarm.openSettings'), onPress: openSettings }}
     />
   );
 }

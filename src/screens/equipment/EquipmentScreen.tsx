@@ -42,7 +42,7 @@ export function EquipmentScreen(): ReactElement {
   return (
     <Screen
       title={t('terms.section.Equipment')}
-      subtitle={t('equipment.subtitle')}
+      subtitle={t('home.equipment')}
       actions={canManage && selected && <HeaderAction icon="plus" {...addAction} />}
     >
       <SplitLayout

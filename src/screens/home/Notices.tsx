@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AlarmStrip } from '@/components/alarms/AlarmStrip';
 import { Banner } from '@/components/feedback/Banner';
 import { NEAR_EXPIRY_DAYS } from '@/domain/packs';
 import { usePermission } from '@/security/useSession';
@@ -32,6 +33,7 @@ export function Notices({ counts }: { counts: StationCounts }): ReactElement {
   });
   return (
     <>
+      <AlarmStrip />
       <RecallNotice recalledCount={counts.recalled} />
       {reviewCount > 0 && (
         <Banner

@@ -9,10 +9,13 @@ import { Touchable } from '@/components/controls/Touchable';
 import { useCardStyle } from '@/components/layout/Card';
 import { Row } from '@/components/layout/Stack';
 import { SECTION_PERMISSIONS } from '@/config/sections';
+import { getEquipmentState, isMaintenanceNear } from '@/domain/equipment';
+import { joinDetails } from '@/domain/formatter';
 import { hasPermission, usePermission, useSession } from '@/security/useSession';
 import { useCostReport, useCurrentMonth } from '@/state/costs';
 import { useFormatter } from '@/state/formatter';
-import { useCollection } from '@/state/workingSet';
+import { useToday } from '@/state/time';
+import { useActiveRecords, useCollection } from '@/state/workingSet';
 import type { Tone } from '@/theme/colors';
 import { SECTION_APPEARANCES } from '@/theme/icons';
 import { spacing } from '@/theme/tokens';
@@ -43,9 +46,27 @@ function useCostsSummary(): ToolSummary {
   return { text: t('costs.homeMargin', { amount: formatter.formatMoney(totals.marginCents) }) };
 }
 
+function useEquipmentSummary(): ToolSummary {
+  const { t } = useTranslation();
+  const today = useToday();
+  const machines = useActiveRecords('equipment');
+  const states = machines.map((machine) => getEquipmentState(machine, today).state);
+  const outCount = states.filter((state) => state === 'out_of_service').length;
+  const dueCount = states.filter((state) => state === 'due').length;
+  const nearCount = machines.filter((machine) => isMaintenanceNear(machine, today)).length;
+  const text = joinDetails(
+    outCount > 0 && t('equipment.outCount', { count: outCount }),
+    dueCount > 0 && t('equipment.dueCount', { count: dueCount }),
+    nearCount > 0 && t('equipment.nearCount', { count: nearCount }),
+  );
+  return text ? { text, tone: 'amber' } : { text: t('home.equipment') };
+}
+
 function useToolSummaries(): Record<ToolName, ToolSummary> {
   const { t } = useTranslation();
   const canTracePatients = usePermission('trace_patient');
+  const equipmentSummary = useEquipmentSummary();
+  const alarmCount = useCollection('alarms').size;
   const issueCount = useCollection('issues').size;
   return {
     ReportUse: { text: t('home.reportUse') },
@@ -53,8 +74,8 @@ function useToolSummaries(): Record<ToolName, ToolSummary> {
     Quality: {
       text: issueCount ? t('home.openIssues', { count: issueCount }) : t('home.noOpenIssues'),
     },
-    Equipment: { text: t('home.equipment') },
-    Environment: { text: t('home.environment') },
+    Equipment: equipmentSummary,
+    Environment: alarmCount ? { text: t('environment.alarm.openCount', { count: alarmCount }), tone: 'red' } : { text: t('environment.alarm.noneOpen') },
     Costs: useCostsSummary(),
     Admin: { text: t('home.admin') },
   };
