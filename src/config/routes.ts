@@ -1,6 +1,12 @@
 import type { ComponentType } from 'react';
 
-import type { DispatchOutcome, EquipmentKind, EquipmentRead, Permission, RoomRead } from '@/generated/api';
+import type {
+  DispatchOutcome,
+  EquipmentKind,
+  EquipmentRead,
+  Permission,
+  RoomRead,
+} from '@/generated/api';
 
 /** Every screen and its parameters. */
 export type RouteParams = {

@@ -1,4 +1,11 @@
-import type { AlarmLevel, LatestReading, Metric, RoomRead, RoomZone, ThresholdLimits } from '@/generated/api';
+import type {
+  AlarmLevel,
+  LatestReading,
+  Metric,
+  RoomRead,
+  RoomZone,
+  ThresholdLimits,
+} from '@/generated/api';
 import { LIMITS } from '@/generated/rules';
 
 import type { Formatter } from './formatter';

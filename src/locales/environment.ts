@@ -123,11 +123,14 @@ export const en = {
     acknowledged: 'Acknowledged',
     acknowledgedBy: 'Acknowledged by {{name}}, {{time}}',
     note: 'What was done',
-    suggestions: { threshold: {
-      door: 'Door closed',
-      ventilation: 'Ventilation adjusted',
-      facilities: 'Facilities called',
-    }, sensor_silent: { power: 'Power restored', restart: 'Gateway restarted' } },
+    suggestions: {
+      threshold: {
+        door: 'Door closed',
+        ventilation: 'Ventilation adjusted',
+        facilities: 'Facilities called',
+      },
+      sensor_silent: { power: 'Power restored', restart: 'Gateway restarted' },
+    },
     includesEarlier_one: 'Also acknowledge {{count}} earlier alarm of the same cause',
     includesEarlier_other: 'Also acknowledge {{count}} earlier alarms of the same cause',
     needsResponder: 'Tell a technician or quality manager. They can acknowledge it.',
@@ -261,7 +264,10 @@ export const zh: Translation<typeof en> = {
     acknowledged: '已确认',
     acknowledgedBy: '{{name}}于 {{time}} 确认',
     note: '处理措施',
-    suggestions: { threshold: { door: '已关门', ventilation: '已调整空调通风', facilities: '已通知后勤' }, sensor_silent: { power: '已恢复供电', restart: '已重启网关' } },
+    suggestions: {
+      threshold: { door: '已关门', ventilation: '已调整空调通风', facilities: '已通知后勤' },
+      sensor_silent: { power: '已恢复供电', restart: '已重启网关' },
+    },
     includesEarlier_other: '同时确认此前 {{count}} 条同因报警',
     needsResponder: '请告知设备技术员或质量管理员，由其确认。',
     notificationsOff: '通知已关闭，本机不会提示报警。',

@@ -51,7 +51,9 @@ export function Navigator(): ReactElement {
       onReady={() => setIsReady(true)}
       onStateChange={(state) => setActiveSection(findActiveSection(state))}
     >
-      {isReady && <AlarmNotifier onOpen={(alarmId) => navigationRef.navigate('Alarm', { alarmId })} />}
+      {isReady && (
+        <AlarmNotifier onOpen={(alarmId) => navigationRef.navigate('Alarm', { alarmId })} />
+      )}
       {/* Dialogs render here, so that they can use the session and navigate. */}
       <Portal.Host>
         <Row gap="none" align="stretch" isFlexible>

@@ -61,7 +61,10 @@ test('a warning notifies only when it escalates', async () => {
 
 test('a backlog of one cause notifies its newest alarm only', async () => {
   const device = createFakeServices();
-  const session = buildSession(buildAlarm(), buildAlarm({ id: 'alarm-2', raisedAt: '2027-01-11T02:13:00Z' }));
+  const session = buildSession(
+    buildAlarm(),
+    buildAlarm({ id: 'alarm-2', raisedAt: '2027-01-11T02:13:00Z' }),
+  );
 
   await notifyNewAlarms(session, device);
   await notifyNewAlarms(session, device);

@@ -54,10 +54,7 @@ export function useAlarmNotifications(onTap: (alarmId: string) => void): void {
   const alarms = useCollection('alarms');
   const isAnswered = !useNotificationPermission().isPending;
   const handleTap = useEffectEvent(onTap);
-  useEffect(
-    () => device.notifications.subscribeToTaps((alarmId) => handleTap(alarmId)),
-    [device],
-  );
+  useEffect(() => device.notifications.subscribeToTaps((alarmId) => handleTap(alarmId)), [device]);
   useEffect(() => {
     // After a failure the alarm is still on Home, and the next change tries again.
     if (isAnswered) notifyNewAlarms(session, device).catch(() => undefined);

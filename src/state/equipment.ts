@@ -1,4 +1,9 @@
-import type { InspectionDetail, MachineTestRead, MaintenanceTaskRead, TracedLoad } from '@/generated/api';
+import type {
+  InspectionDetail,
+  MachineTestRead,
+  MaintenanceTaskRead,
+  TracedLoad,
+} from '@/generated/api';
 
 import { useApi } from './mutations';
 import { type PagedQuery, usePagedQuery } from './pagedQuery';

@@ -1,8 +1,20 @@
-import { chooseOption, findButton, findField, findText, openSection, readDeviceLog, signIn, waitUntilSynced } from './support/actions';
+import {
+  chooseOption,
+  findButton,
+  findField,
+  findText,
+  openSection,
+  readDeviceLog,
+  signIn,
+  waitUntilSynced,
+} from './support/actions';
 import { addRoom, connectGateway, postHumidity } from './support/environment';
 import { expect, test } from './support/fixtures';
 
-test('acceptance 9: a reading of 72 % raises one alarm and one notification', async ({ page, emptyCenter }) => {
+test('acceptance 9: a reading of 72 % raises one alarm and one notification', async ({
+  page,
+  emptyCenter,
+}) => {
   const room = await addRoom(emptyCenter);
   await signIn(page, emptyCenter.admin);
 

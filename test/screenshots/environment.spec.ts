@@ -1,5 +1,12 @@
 import { captureScreen, signInToDemo, switchToChinese } from './capture';
-import { chooseOption, findButton, findField, findText, openSection, signIn } from '../e2e/support/actions';
+import {
+  chooseOption,
+  findButton,
+  findField,
+  findText,
+  openSection,
+  signIn,
+} from '../e2e/support/actions';
 import { addRoom, postHumidity } from '../e2e/support/environment';
 import { test } from '../e2e/support/fixtures';
 
@@ -20,10 +27,15 @@ async function postDenseDay(center, room) {
     roomId: room.id,
     metric: 'rh_pct',
     at: new Date(now - index * 10_000).toISOString(),
-    value: index >= 2400 && index < 2406 ? 74 : 47 + Math.round(40 * Math.sin(index / 900) + 3 * Math.sin(index)) / 10,
+    value:
+      index >= 2400 && index < 2406
+        ? 74
+        : 47 + Math.round(40 * Math.sin(index / 900) + 3 * Math.sin(index)) / 10,
   })).filter((_, index) => index < 5000 || index > 5720);
   for (let index = 0; index < readings.length; index += 1000) {
-    await center.api.post('/env-readings', { body: { readings: readings.slice(index, index + 1000) } });
+    await center.api.post('/env-readings', {
+      body: { readings: readings.slice(index, index + 1000) },
+    });
   }
 }
 

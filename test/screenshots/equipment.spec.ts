@@ -15,7 +15,9 @@ test('machines of the demo hospital', async ({ page }) => {
   await findButton(page, /^Sterilizer 1/).click();
   await findText(page, 'Recent loads').scrollIntoViewIfNeeded();
   await captureScreen(page, 'equipment-detail-history', ['tablet']);
-  await findButton(page, /Huang Tao.* Pass$/).first().click();
+  await findButton(page, /Huang Tao.* Pass$/)
+    .first()
+    .click();
   await captureScreen(page, 'equipment-inspection', ['tablet']);
   await findButton(page.getByRole('dialog'), 'Close').click();
   await page.setViewportSize({ width: 390, height: 844 });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
@@ -19,16 +19,19 @@ interface SplitLayoutProps {
 export function SplitLayout({ children, detail, detailKey }: SplitLayoutProps): ReactElement {
   const pagePadding = usePagePadding();
   const hasDetail = useIsWide() && Boolean(detail);
+  // Rotating to portrait only hides the detail, so that a dialog that it opened keeps its text.
+  const [isDetailMounted, setIsDetailMounted] = useState(hasDetail);
+  if (hasDetail && !isDetailMounted) setIsDetailMounted(true);
   return (
     <Row gap="none" align="stretch" isFlexible>
       <Stack gap="none" style={hasDetail ? styles.list : styles.fill}>
         {children}
       </Stack>
-      {hasDetail && (
+      {isDetailMounted && (
         <ScrollView
           key={detailKey}
           keyboardShouldPersistTaps="handled"
-          style={styles.detail}
+          style={hasDetail ? styles.detail : styles.hidden}
           contentContainerStyle={[pagePadding, styles.detailContent]}
         >
           {detail}
@@ -39,9 +42,10 @@ export function SplitLayout({ children, detail, detailKey }: SplitLayoutProps): 
 }
 
 const styles = StyleSheet.create({
+  hidden: { display: 'none' },
   fill: { flex: 1 },
   list: { width: 440, maxWidth: '50%' },
   // The list's own margin is wider than the gap between two panes.
   detail: { flex: 1, marginLeft: spacing.lg - spacing.xl },
-  detailContent: { flexGrow: 1, gap: spacing.lg, paddingLeft: 0 },
+  detailContent: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: 0, paddingRight: spacing.xl },
 });

@@ -22,7 +22,10 @@ interface AcknowledgeDialogProps {
   onClose(): void;
 }
 
-export function AcknowledgeDialog({ alarm: openedAlarm, onClose }: AcknowledgeDialogProps): ReactElement {
+export function AcknowledgeDialog({
+  alarm: openedAlarm,
+  onClose,
+}: AcknowledgeDialogProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const now = useCurrentTime();
@@ -30,7 +33,8 @@ export function AcknowledgeDialog({ alarm: openedAlarm, onClose }: AcknowledgeDi
   // A warning can escalate while its note is being written.
   const alarm = openAlarms.find(({ id }) => id === openedAlarm.id) ?? openedAlarm;
   const earlierCount = openAlarms.filter(
-    (other) => hasSameCause(other, alarm) && Date.parse(other.raisedAt) < Date.parse(alarm.raisedAt),
+    (other) =>
+      hasSameCause(other, alarm) && Date.parse(other.raisedAt) < Date.parse(alarm.raisedAt),
   ).length;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(acknowledgementSchema),
@@ -58,7 +62,9 @@ export function AcknowledgeDialog({ alarm: openedAlarm, onClose }: AcknowledgeDi
         control={control}
         name="note"
         label={t('environment.alarm.note')}
-        suggestions={Object.values(t(`environment.alarm.suggestions.${alarm.kind}`, { returnObjects: true }))}
+        suggestions={Object.values(
+          t(`environment.alarm.suggestions.${alarm.kind}`, { returnObjects: true }),
+        )}
       />
       {earlierCount > 0 && (
         <FormCheckboxField

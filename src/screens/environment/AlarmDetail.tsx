@@ -55,9 +55,13 @@ export function AlarmDetail({ alarm, onAcknowledge }: AlarmDetailProps): ReactEl
         </Row>
         <Text>{describeAlarm(alarm, formatter, now)}</Text>
         <Stack gap="sm">
-          <DetailRow label={t('environment.alarm.raised')}>{formatter.formatDateTime(alarm.raisedAt)}</DetailRow>
+          <DetailRow label={t('environment.alarm.raised')}>
+            {formatter.formatDateTime(alarm.raisedAt)}
+          </DetailRow>
           {alarm.warnedAt && (
-            <DetailRow label={t('environment.alarm.warned')}>{formatter.formatDateTime(alarm.warnedAt)}</DetailRow>
+            <DetailRow label={t('environment.alarm.warned')}>
+              {formatter.formatDateTime(alarm.warnedAt)}
+            </DetailRow>
           )}
           {metric &&
             !hasChart &&
@@ -77,7 +81,9 @@ export function AlarmDetail({ alarm, onAcknowledge }: AlarmDetailProps): ReactEl
             message={alarm.ackNote ?? undefined}
           />
         )}
-        {!ackAt && !canAcknowledge && <Banner tone="blue" message={t('environment.alarm.needsResponder')} />}
+        {!ackAt && !canAcknowledge && (
+          <Banner tone="blue" message={t('environment.alarm.needsResponder')} />
+        )}
         {canReadRoom && (
           <Row gap="sm" isWrapping>
             {!ackAt && canAcknowledge && (

@@ -21,9 +21,15 @@ export function AlarmScreen({ route }: ScreenProps<'Alarm'>): ReactElement {
   return (
     <Screen title={t('environment.alarm.detailTitle')} subtitle={alarm?.roomName}>
       <PageLayout isForm>
-        {alarm ? <AlarmDetail alarm={alarm} onAcknowledge={setAlarmInDialog} /> : <QueryPlaceholder query={query} />}
+        {alarm ? (
+          <AlarmDetail alarm={alarm} onAcknowledge={setAlarmInDialog} />
+        ) : (
+          <QueryPlaceholder query={query} />
+        )}
       </PageLayout>
-      {alarmInDialog && <AcknowledgeDialog alarm={alarmInDialog} onClose={() => setAlarmInDialog(null)} />}
+      {alarmInDialog && (
+        <AcknowledgeDialog alarm={alarmInDialog} onClose={() => setAlarmInDialog(null)} />
+      )}
     </Screen>
   );
 }

@@ -55,7 +55,14 @@ export function AlarmsScreen(): ReactElement {
   function renderEmptyState(): ReactElement {
     if (tab === 'open') {
       const message = t('environment.alarm.noneOpenMessage');
-      return <EmptyState icon="bell-check-outline" tone="green" title={t('environment.alarm.noneOpen')} message={message} />;
+      return (
+        <EmptyState
+          icon="bell-check-outline"
+          tone="green"
+          title={t('environment.alarm.noneOpen')}
+          message={message}
+        />
+      );
     }
     if (!history.data) return <QueryPlaceholder query={history} />;
     return <EmptyState icon="history" title={t('environment.alarm.noHistory')} />;
@@ -65,7 +72,9 @@ export function AlarmsScreen(): ReactElement {
     <Screen
       title={t('environment.alarm.title')}
       subtitle={
-        openAlarms.length ? t('environment.alarm.openCount', { count: openAlarms.length }) : undefined
+        openAlarms.length
+          ? t('environment.alarm.openCount', { count: openAlarms.length })
+          : undefined
       }
     >
       <SplitLayout
@@ -75,7 +84,7 @@ export function AlarmsScreen(): ReactElement {
         <ListLayout
           top={
             <>
-              <ChoiceField
+              <ChoiceField<typeof tab>
                 isLabelHidden
                 label={t('environment.alarm.show')}
                 options={[
@@ -103,7 +112,9 @@ export function AlarmsScreen(): ReactElement {
           onEndReached={tab === 'history' ? history.loadMore : undefined}
         />
       </SplitLayout>
-      {alarmInDialog && <AcknowledgeDialog alarm={alarmInDialog} onClose={() => setAlarmInDialog(null)} />}
+      {alarmInDialog && (
+        <AcknowledgeDialog alarm={alarmInDialog} onClose={() => setAlarmInDialog(null)} />
+      )}
     </Screen>
   );
 }

@@ -87,7 +87,9 @@ function LinksCard(): ReactElement {
         <ListRow
           leading={<IconTile icon="bell-outline" tone={count ? 'red' : 'indigo'} size={40} />}
           title={t('environment.alarm.title')}
-          subtitle={count ? t('environment.alarm.openCount', { count }) : t('environment.alarm.noneOpen')}
+          subtitle={
+            count ? t('environment.alarm.openCount', { count }) : t('environment.alarm.noneOpen')
+          }
           trailing={<AlarmBadge />}
           hasChevron
           onPress={() => navigation.navigate('Alarms')}
@@ -120,7 +122,11 @@ function FirstRoomsCard({ canManage }: { canManage: boolean }): ReactElement {
         message={t(canManage ? 'environment.emptyMessage' : 'environment.emptyReaderMessage')}
       />
       {canManage && (
-        <MainAction label={t('environment.addUsualRooms')} mutation={addRooms} onPress={addRooms.mutate} />
+        <MainAction
+          label={t('environment.addUsualRooms')}
+          mutation={addRooms}
+          onPress={addRooms.mutate}
+        />
       )}
     </Card>
   );

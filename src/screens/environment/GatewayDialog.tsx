@@ -29,7 +29,12 @@ interface GatewayDialogProps {
   onClose(): void;
 }
 
-export function GatewayDialog({ gateway, gateways, rooms, onClose }: GatewayDialogProps): ReactElement {
+export function GatewayDialog({
+  gateway,
+  gateways,
+  rooms,
+  onClose,
+}: GatewayDialogProps): ReactElement {
   const { t } = useTranslation();
   const [isRevoking, setIsRevoking] = useState(false);
   const ownRooms = rooms.filter(({ gatewayId }) => gatewayId === gateway?.id);
@@ -67,7 +72,9 @@ export function GatewayDialog({ gateway, gateways, rooms, onClose }: GatewayDial
             mutation={save}
             onPress={handleSubmit((values) => save.mutate(values))}
           />
-          {gateway && <Button label={t('environment.gateway.revoke')} onPress={() => setIsRevoking(true)} />}
+          {gateway && (
+            <Button label={t('environment.gateway.revoke')} onPress={() => setIsRevoking(true)} />
+          )}
         </>
       }
     >
@@ -80,7 +87,9 @@ export function GatewayDialog({ gateway, gateways, rooms, onClose }: GatewayDial
             hint={describeRoom(room)}
             value={field.value.includes(room.id)}
             onChange={(isChecked) =>
-              field.onChange(isChecked ? [...field.value, room.id] : field.value.filter((id) => id !== room.id))
+              field.onChange(
+                isChecked ? [...field.value, room.id] : field.value.filter((id) => id !== room.id),
+              )
             }
           />
         ))}
@@ -104,7 +113,14 @@ function KeyDialog({ issued, rooms, onClose }: KeyDialogProps): ReactElement {
       isForm
       title={t('environment.gateway.keyTitle', { name: issued.gateway.name })}
       onClose={onClose}
-      footer={<Button variant="primary" isLarge label={t('environment.gateway.keySaved')} onPress={onClose} />}
+      footer={
+        <Button
+          variant="primary"
+          isLarge
+          label={t('environment.gateway.keySaved')}
+          onPress={onClose}
+        />
+      }
     >
       <Banner
         tone="amber"
@@ -113,7 +129,10 @@ function KeyDialog({ issued, rooms, onClose }: KeyDialogProps): ReactElement {
         message={t('environment.gateway.selectHint')}
       />
       <SelectableValue label={t('environment.gateway.key')} value={issued.key} />
-      <SelectableValue label={t('environment.gateway.address')} value={`${serverUrl}/env-readings`} />
+      <SelectableValue
+        label={t('environment.gateway.address')}
+        value={`${serverUrl}/env-readings`}
+      />
       <RoomIds rooms={rooms} />
     </Dialog>
   );
@@ -131,14 +150,25 @@ function SelectableValue({ label, value }: { label: string; value: string }): Re
   const { colors } = useTheme();
   return (
     <Field label={label}>
-      <Text selectable variant="code" color="text" style={[styles.value, { backgroundColor: colors.panel }]}>
+      <Text
+        selectable
+        variant="code"
+        color="text"
+        style={[styles.value, { backgroundColor: colors.panel }]}
+      >
         {value}
       </Text>
     </Field>
   );
 }
 
-function RevokeDialog({ gateway, onClose }: { gateway: GatewayRead; onClose(): void }): ReactElement {
+function RevokeDialog({
+  gateway,
+  onClose,
+}: {
+  gateway: GatewayRead;
+  onClose(): void;
+}): ReactElement {
   const { t } = useTranslation();
   const revoke = useServerMutation((_: void, api) =>
     api.post('/gateways/{gateway_id}/revoke', { path: { gateway_id: gateway.id } }),
@@ -149,7 +179,12 @@ function RevokeDialog({ gateway, onClose }: { gateway: GatewayRead; onClose(): v
       title={t('environment.gateway.revokeTitle', { name: gateway.name })}
       onClose={onClose}
       footer={
-        <MainAction variant="danger" label={t('environment.gateway.revoke')} mutation={revoke} onPress={revoke.mutate} />
+        <MainAction
+          variant="danger"
+          label={t('environment.gateway.revoke')}
+          mutation={revoke}
+          onPress={revoke.mutate}
+        />
       }
     >
       <Text>{t('environment.gateway.revokeMessage')}</Text>

@@ -32,7 +32,9 @@ export function GatewaysScreen(): ReactElement {
     <Screen
       title={t('environment.gateway.title')}
       subtitle={t('environment.gateway.subtitle')}
-      actions={addAction && Boolean(query.data?.length) && <HeaderAction icon="plus" {...addAction} />}
+      actions={
+        addAction && Boolean(query.data?.length) && <HeaderAction icon="plus" {...addAction} />
+      }
     >
       <ListLayout
         top={isOffline && <CachedNotice query={query} />}
@@ -50,7 +52,9 @@ export function GatewaysScreen(): ReactElement {
             <EmptyState
               icon="access-point"
               title={t('environment.gateway.emptyTitle')}
-              message={t(rooms.length ? 'environment.gateway.emptyMessage' : 'environment.gateway.needsRoom')}
+              message={t(
+                rooms.length ? 'environment.gateway.emptyMessage' : 'environment.gateway.needsRoom',
+              )}
               action={addAction}
             />
           ) : (
@@ -82,7 +86,8 @@ function GatewayRow({ gateway, rooms, onPress }: GatewayRowProps): ReactElement 
   const { name, keySuffix, revokedAt } = gateway;
 
   function renderChip(): ReactElement {
-    if (revokedAt) return <Chip tone="neutral" icon="cancel" label={t('environment.gateway.revoked')} />;
+    if (revokedAt)
+      return <Chip tone="neutral" icon="cancel" label={t('environment.gateway.revoked')} />;
     if (rooms.some(({ isSilent }) => isSilent)) return <StatusChip status="silent" />;
     return <Chip tone="green" icon="check" label={t('environment.gateway.active')} />;
   }

@@ -1,5 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { VictoryArea, VictoryAxis, VictoryChart, VictoryLine, VictoryScatter } from 'victory-native';
+import {
+  VictoryArea,
+  VictoryAxis,
+  VictoryChart,
+  VictoryLine,
+  VictoryScatter,
+} from 'victory-native';
 
 import { useAxisStyles } from '@/components/charts/axisStyles';
 import { ChartFrame } from '@/components/charts/ChartFrame';
@@ -8,7 +14,14 @@ import { useFormatter } from '@/state/formatter';
 import { useTheme } from '@/theme/useTheme';
 
 import { STATUS_APPEARANCES } from './appearances';
-import { buildBands, buildLinePoints, buildMarkerPoints, getValueRange, listHourTicks, type Range } from './chartData';
+import {
+  buildBands,
+  buildLinePoints,
+  buildMarkerPoints,
+  getValueRange,
+  listHourTicks,
+  type Range,
+} from './chartData';
 
 const HEIGHT = 240;
 const PADDING = { top: 8, right: 16, bottom: 28, left: 40 };
@@ -29,14 +42,22 @@ export const ReadingChart = memo(function ReadingChart(props: ReadingChartProps)
   const axisStyles = useAxisStyles();
   const formatter = useFormatter();
   const timeRange: Range = [Date.parse(start), Date.parse(end)];
-  const valueRange = getValueRange(segments.flat().map(({ value }) => value), limits);
+  const valueRange = getValueRange(
+    segments.flat().map(({ value }) => value),
+    limits,
+  );
   const bands = buildBands(limits, valueRange);
   return (
     <ChartFrame
       height={HEIGHT}
       label={label}
       renderChart={(width) => (
-        <VictoryChart width={width} height={HEIGHT} padding={PADDING} domain={{ x: timeRange, y: valueRange }}>
+        <VictoryChart
+          width={width}
+          height={HEIGHT}
+          padding={PADDING}
+          domain={{ x: timeRange, y: valueRange }}
+        >
           {bands.map(({ level, range: [y0, y] }, index) => (
             <VictoryArea
               key={`band-${index}`}
@@ -53,7 +74,11 @@ export const ReadingChart = memo(function ReadingChart(props: ReadingChartProps)
           <VictoryAxis
             orientation="bottom"
             offsetY={PADDING.bottom}
-            tickValues={listHourTicks(timeRange, width < MIN_WIDTH_FOR_DENSE_TICKS ? 6 : 3, formatter)}
+            tickValues={listHourTicks(
+              timeRange,
+              width < MIN_WIDTH_FOR_DENSE_TICKS ? 6 : 3,
+              formatter,
+            )}
             tickFormat={(time: number) => formatter.formatTime(time)}
             style={axisStyles.horizontal}
           />

@@ -14,7 +14,13 @@ import { useServerMutation } from '@/state/mutations';
 
 import { readingSchema, SIGNED_NUMBER_KEYBOARD } from './schemas';
 
-export function ReadingDialog({ room, onClose }: { room: RoomRead; onClose(): void }): ReactElement {
+export function ReadingDialog({
+  room,
+  onClose,
+}: {
+  room: RoomRead;
+  onClose(): void;
+}): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(readingSchema),
@@ -29,7 +35,11 @@ export function ReadingDialog({ room, onClose }: { room: RoomRead; onClose(): vo
   });
   useSaveEffect(
     save,
-    t(save.data?.alarmIds.length ? 'environment.reading.savedWithAlarm' : 'environment.reading.saved'),
+    t(
+      save.data?.alarmIds.length
+        ? 'environment.reading.savedWithAlarm'
+        : 'environment.reading.saved',
+    ),
     onClose,
   );
   return (

@@ -78,7 +78,11 @@ export function RoomDetail({ room }: { room: RoomRead }): ReactElement {
         </Row>
         {canManage && <RoomActions room={room} />}
       </Card>
-      <ChartCard roomId={room.id} metric={selectedMetric} limits={findLimits(room, selectedMetric)} />
+      <ChartCard
+        roomId={room.id}
+        metric={selectedMetric}
+        limits={findLimits(room, selectedMetric)}
+      />
     </>
   );
 }

@@ -48,7 +48,10 @@ export function RoomFormScreen({ route }: ScreenProps<'RoomForm'>): ReactElement
   const zone = ROOM_ZONES.find((value) => value === zoneField.value);
   const save = useServerMutation((values: Omit<RoomUpdate, 'version'>, api) =>
     room
-      ? api.put('/rooms/{room_id}', { path: { room_id: room.id }, body: { ...values, version: room.version } })
+      ? api.put('/rooms/{room_id}', {
+          path: { room_id: room.id },
+          body: { ...values, version: room.version },
+        })
       : api.post('/rooms', { body: values }),
   );
   useSaveEffect(save, t('common.saved'), navigation.goBack);
@@ -61,12 +64,16 @@ export function RoomFormScreen({ route }: ScreenProps<'RoomForm'>): ReactElement
   /** The limits follow the zone until the user has set limits of their own. */
   function changeZone(newZone: RoomZone): void {
     const presetFields = buildThresholdFields(zone ? ROOM_PRESETS[zone] : []);
-    if (JSON.stringify(getValues('thresholds')) === JSON.stringify(presetFields)) applyPreset(newZone);
+    if (JSON.stringify(getValues('thresholds')) === JSON.stringify(presetFields))
+      applyPreset(newZone);
     zoneField.onChange(newZone);
   }
 
   return (
-    <Screen title={t(room ? 'environment.room.edit' : 'environment.room.add')} subtitle={room?.name}>
+    <Screen
+      title={t(room ? 'environment.room.edit' : 'environment.room.add')}
+      subtitle={room?.name}
+    >
       <PageLayout
         leadingSide={
           <Card>
@@ -74,7 +81,10 @@ export function RoomFormScreen({ route }: ScreenProps<'RoomForm'>): ReactElement
             <ChoiceField
               isVertical
               label={t('environment.room.zone')}
-              options={ROOM_ZONES.map((value) => ({ value, label: t(`environment.zone.${value}`) }))}
+              options={ROOM_ZONES.map((value) => ({
+                value,
+                label: t(`environment.zone.${value}`),
+              }))}
               value={zone ?? ''}
               error={zoneState.error?.message}
               onChange={changeZone}
@@ -110,7 +120,11 @@ export function RoomFormScreen({ route }: ScreenProps<'RoomForm'>): ReactElement
             subtitle={t('environment.limits.hint')}
             action={
               zone && (
-                <Button variant="link" label={t('environment.limits.preset')} onPress={() => applyPreset(zone)} />
+                <Button
+                  variant="link"
+                  label={t('environment.limits.preset')}
+                  onPress={() => applyPreset(zone)}
+                />
               )
             }
           />

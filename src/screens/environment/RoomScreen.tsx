@@ -19,7 +19,9 @@ export function RoomScreen({ route }: ScreenProps<'Room'>): ReactElement {
       <PageLayout isForm>
         <CachedNotice query={query} />
         {!query.data && <QueryPlaceholder query={query} />}
-        {query.data && !room && <EmptyState icon="thermometer" title={t('environment.room.missing')} />}
+        {query.data && !room && (
+          <EmptyState icon="thermometer" title={t('environment.room.missing')} />
+        )}
         {room && <RoomDetail room={room} />}
       </PageLayout>
     </Screen>

@@ -1,6 +1,12 @@
 import { Formatter } from '@/domain/formatter';
 
-import { buildBands, buildLinePoints, buildMarkerPoints, getValueRange, listHourTicks } from './chartData';
+import {
+  buildBands,
+  buildLinePoints,
+  buildMarkerPoints,
+  getValueRange,
+  listHourTicks,
+} from './chartData';
 
 function buildSegment(...values) {
   return values.map((value) => ({ at: new Date(value * 60_000).toISOString(), value }));
@@ -13,7 +19,11 @@ test('the line breaks between two segments', () => {
 });
 
 test('a lone reading and the newest reading get a marker', () => {
-  const points = buildMarkerPoints([buildSegment(1, 2, 3), buildSegment(20), buildSegment(50, 51, 52)]);
+  const points = buildMarkerPoints([
+    buildSegment(1, 2, 3),
+    buildSegment(20),
+    buildSegment(50, 51, 52),
+  ]);
 
   expect(points.map(({ y }) => y)).toEqual([20, 52]);
 });

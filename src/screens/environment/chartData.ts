@@ -65,7 +65,11 @@ export function buildBands(limits: ThresholdLimits, [min, max]: Range): ChartBan
 }
 
 /** The instants in a range at which the center's clock shows a multiple of `stepHours`. */
-export function listHourTicks([start, end]: Range, stepHours: number, formatter: Formatter): number[] {
+export function listHourTicks(
+  [start, end]: Range,
+  stepHours: number,
+  formatter: Formatter,
+): number[] {
   const stepMs = stepHours * HOUR_MS;
   const midnight = Date.parse(formatter.parseLocalTime(formatter.formatIsoDate(start), '00:00'));
   const ticks = [];

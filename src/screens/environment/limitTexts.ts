@@ -13,13 +13,16 @@ export function listLimitTexts(
 ): { level: AlarmLevel; text: string }[] {
   function describeSide(side: 'below' | 'above', limit: number): string {
     if (!Number.isFinite(limit)) return '';
-    return i18n.t(`environment.limits.${side}`, { limit: formatMeasurement(limit, metric, formatter) });
+    return i18n.t(`environment.limits.${side}`, {
+      limit: formatMeasurement(limit, metric, formatter),
+    });
   }
 
   return LEVELS.flatMap((level) => {
     const { low, high } = getBand(limits, level);
     const [below, above] = [describeSide('below', low), describeSide('above', high)];
-    const text = below && above ? i18n.t('environment.limits.either', { below, above }) : below || above;
+    const text =
+      below && above ? i18n.t('environment.limits.either', { below, above }) : below || above;
     return text ? [{ level, text }] : [];
   });
 }

@@ -33,7 +33,11 @@ function buildLimitsSchema(metric: Metric) {
         const mayBeEqual = previous?.isLow === isLow;
         if (previous && (mayBeEqual ? limit < previous.limit : limit <= previous.limit)) {
           const key = mayBeEqual ? 'environment.limits.atLeast' : 'environment.limits.moreThan';
-          context.addIssue({ code: 'custom', path: [name], message: i18n.t(key, { limit: previous.limit }) });
+          context.addIssue({
+            code: 'custom',
+            path: [name],
+            message: i18n.t(key, { limit: previous.limit }),
+          });
         }
         previous = { limit, isLow };
       }

@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { EQUIPMENT_STATUS_APPEARANCES } from '@/components/equipment/EquipmentStateChip';
 import { useReasonText } from '@/components/equipment/useReasonText';
 import { Banner } from '@/components/feedback/Banner';
-import { countDays, isMaintenanceNear, listEquipmentReasons, needsBiologicalTest } from '@/domain/equipment';
+import {
+  countDays,
+  isMaintenanceNear,
+  listEquipmentReasons,
+  needsBiologicalTest,
+} from '@/domain/equipment';
 import type { EquipmentRead } from '@/generated/api';
 import { useFormatter } from '@/state/formatter';
 import { useCurrentTime, useToday } from '@/state/time';

@@ -11,7 +11,12 @@ import { ListLayout } from '@/components/layout/ListLayout';
 import { ListRow, type ListRowProps } from '@/components/layout/ListRow';
 import { Screen } from '@/components/layout/Screen';
 import { SplitLayout } from '@/components/layout/SplitLayout';
-import { countDays, getEquipmentState, isMaintenanceNear, needsBiologicalTest } from '@/domain/equipment';
+import {
+  countDays,
+  getEquipmentState,
+  isMaintenanceNear,
+  needsBiologicalTest,
+} from '@/domain/equipment';
 import { sortByName } from '@/domain/search';
 import type { EquipmentRead } from '@/generated/api';
 import { usePermission } from '@/security/useSession';
@@ -32,7 +37,10 @@ export function EquipmentScreen(): ReactElement {
   );
   const [selectedId, setSelectedId] = useState(machines[0]?.id);
   const selected = machines.find(({ id }) => id === selectedId) ?? machines[0];
-  const addAction = { label: t('equipment.add'), onPress: () => navigation.navigate('EquipmentForm') };
+  const addAction = {
+    label: t('equipment.add'),
+    onPress: () => navigation.navigate('EquipmentForm'),
+  };
 
   function openMachine(equipmentId: string): void {
     setSelectedId(equipmentId);
@@ -73,7 +81,10 @@ export function EquipmentScreen(): ReactElement {
   );
 }
 
-type EquipmentRowProps = { equipment: EquipmentRead } & Pick<ListRowProps, 'isSelected' | 'onPress'>;
+type EquipmentRowProps = { equipment: EquipmentRead } & Pick<
+  ListRowProps,
+  'isSelected' | 'onPress'
+>;
 
 function EquipmentRow({ equipment, ...props }: EquipmentRowProps): ReactElement {
   return (

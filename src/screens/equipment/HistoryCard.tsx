@@ -32,7 +32,9 @@ export function HistoryCard<Item extends { id: string }>(
       <CardHeader title={title} action={action && <Button variant="link" {...action} />} />
       {children}
       {!query.data && <QueryPlaceholder query={query} />}
-      {query.data?.map((item) => <Fragment key={item.id}>{renderItem(item)}</Fragment>)}
+      {query.data?.map((item) => (
+        <Fragment key={item.id}>{renderItem(item)}</Fragment>
+      ))}
       {query.data?.length === 0 && emptyText ? (
         <View style={[dividerStyle, styles.empty]}>
           <Text variant="small">{emptyText}</Text>

@@ -82,7 +82,9 @@ export function InspectionFormScreen({ route }: ScreenProps<'InspectionForm'>): 
               control={control}
               name="notes"
               label={t('equipment.inspection.notes')}
-              suggestions={Object.values(t('equipment.inspection.suggestions', { returnObjects: true }))}
+              suggestions={Object.values(
+                t('equipment.inspection.suggestions', { returnObjects: true }),
+              )}
             />
             <AttachmentField value={attachments} onChange={setAttachments} />
           </Card>
@@ -95,7 +97,9 @@ export function InspectionFormScreen({ route }: ScreenProps<'InspectionForm'>): 
               </Text>
             )}
             <MainAction
-              label={t(hasFailure ? 'equipment.inspection.saveFailed' : 'equipment.inspection.save')}
+              label={t(
+                hasFailure ? 'equipment.inspection.saveFailed' : 'equipment.inspection.save',
+              )}
               mutation={save}
               onPress={handleSubmit((values) => save.mutate({ ...values, clientId }))}
             />
@@ -105,13 +109,20 @@ export function InspectionFormScreen({ route }: ScreenProps<'InspectionForm'>): 
         <Card isFlush>
           <CardHeader
             title={t('equipment.inspection.checklist')}
-            subtitle={t('equipment.inspection.progress', { answered: answeredCount, total: lines.length })}
+            subtitle={t('equipment.inspection.progress', {
+              answered: answeredCount,
+              total: lines.length,
+            })}
             action={
               answeredCount < lines.length && (
                 <Button
                   variant="link"
                   icon="check-all"
-                  label={t(answeredCount ? 'equipment.inspection.passRest' : 'equipment.inspection.passAll')}
+                  label={t(
+                    answeredCount
+                      ? 'equipment.inspection.passRest'
+                      : 'equipment.inspection.passAll',
+                  )}
                   onPress={passRemainingLines}
                 />
               )
@@ -138,7 +149,12 @@ export function InspectionFormScreen({ route }: ScreenProps<'InspectionForm'>): 
 }
 
 const styles = StyleSheet.create({
-  line: { rowGap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderTopWidth: 1 },
+  line: {
+    rowGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+  },
   item: { flexGrow: 100, flexShrink: 1, flexBasis: 220 },
   choices: { flexGrow: 1, maxWidth: '100%' },
 });

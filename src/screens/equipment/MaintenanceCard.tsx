@@ -53,9 +53,12 @@ function OpenTaskRow({ equipment }: { equipment: EquipmentRead }): ReactElement 
   const formatter = useFormatter();
   const today = useToday();
   const daysLeft = countDays(today, equipment.maintenanceDueDate);
-  const dueText = t(daysLeft > 0 ? 'equipment.maintenance.dueIn' : 'equipment.maintenance.overdue', {
-    count: Math.abs(daysLeft),
-  });
+  const dueText = t(
+    daysLeft > 0 ? 'equipment.maintenance.dueIn' : 'equipment.maintenance.overdue',
+    {
+      count: Math.abs(daysLeft),
+    },
+  );
   return (
     <ListRow
       title={formatter.formatDate(equipment.maintenanceDueDate)}

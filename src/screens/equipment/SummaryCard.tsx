@@ -40,9 +40,15 @@ export function SummaryCard({ equipment }: { equipment: EquipmentRead }): ReactE
       </Row>
       <Row gap="sm" align="stretch" isWrapping>
         {(kind === 'washer' || kind === 'sterilizer') && (
-          <Figure label={t('equipment.figures.cycles')} value={formatter.formatNumber(equipment.cycleCount)} />
+          <Figure
+            label={t('equipment.figures.cycles')}
+            value={formatter.formatNumber(equipment.cycleCount)}
+          />
         )}
-        <Figure label={t('equipment.figures.last')} value={formatter.formatDate(equipment.lastMaintAt)} />
+        <Figure
+          label={t('equipment.figures.last')}
+          value={formatter.formatDate(equipment.lastMaintAt)}
+        />
         <Figure
           label={t('equipment.figures.interval')}
           value={t('common.days', { count: equipment.maintIntervalDays })}

@@ -57,7 +57,8 @@ export function RecentLoadsCard({ equipment }: { equipment: EquipmentRead }): Re
       action={
         query.hasMore && {
           label: t('equipment.allLoads'),
-          onPress: () => navigation.navigate('History', { tab: 'loads', equipmentId: equipment.id }),
+          onPress: () =>
+            navigation.navigate('History', { tab: 'loads', equipmentId: equipment.id }),
         }
       }
       query={{ ...query, hasMore: false }}

@@ -36,7 +36,9 @@ export const takeOutSchema = z.object({ note: requireText(LIMITS.maxNoteLength) 
 export const inspectionSchema = z
   .object({
     checklist: z
-      .array(z.object({ item: z.custom<ChecklistItem>(), result: requireChoice<ChecklistResult>() }))
+      .array(
+        z.object({ item: z.custom<ChecklistItem>(), result: requireChoice<ChecklistResult>() }),
+      )
       .refine((lines) => lines.some(({ result }) => result !== 'not_applicable')),
     notes: allowText(LIMITS.maxNoteLength),
   })

@@ -75,7 +75,9 @@ function useToolSummaries(): Record<ToolName, ToolSummary> {
       text: issueCount ? t('home.openIssues', { count: issueCount }) : t('home.noOpenIssues'),
     },
     Equipment: equipmentSummary,
-    Environment: alarmCount ? { text: t('environment.alarm.openCount', { count: alarmCount }), tone: 'red' } : { text: t('environment.alarm.noneOpen') },
+    Environment: alarmCount
+      ? { text: t('environment.alarm.openCount', { count: alarmCount }), tone: 'red' }
+      : { text: t('environment.alarm.noneOpen') },
     Costs: useCostsSummary(),
     Admin: { text: t('home.admin') },
   };
