@@ -24,6 +24,7 @@ export type RouteParams = {
   FinishLoad: { loadId: string };
   MachineTest: { equipmentId: string; loadId?: string };
   Programs: undefined;
+  ProgramForm: { programId: string } | undefined;
 
   ReportUse: undefined;
   Trace: undefined;

@@ -87,3 +87,22 @@ export function requireCents(minCents = 0): Field<number> {
     Math.round(amount * 100),
   );
 }
+
+/** Applies `field` if the form shows it. Otherwise it gives null, whatever was typed. */
+export function requireIf<Value>(isShown: boolean, field: Field<Value>): Field<Value | null> {
+  return isShown ? field : z.string().transform(() => null);
+}
+
+/** For a form whose rules depend on its own values. */
+export function selectSchema<Input, Output>(
+  buildSchema: (values: Input) => z.ZodType<Output>,
+): z.ZodType<Output, Input> {
+  return z.custom<Input>().transform((values, context) => {
+    const result = buildSchema(values).safeParse(values);
+    if (result.success) return result.data;
+    for (const { path, message } of result.error.issues) {
+      context.addIssue({ code: 'custom', path, message });
+    }
+    return z.NEVER;
+  });
+}

@@ -1,3 +1,16 @@
 import type { RouteDefinition } from '@/config/routes';
 
-export const loadsRoutes: RouteDefinition[] = [];
+import { FinishLoadScreen } from './finish/FinishLoadScreen';
+import { MachineTestScreen } from './machineTest/MachineTestScreen';
+import { ProgramFormScreen } from './programs/ProgramFormScreen';
+import { ProgramsScreen } from './programs/ProgramsScreen';
+import { SterilizeScreen, WashScreen } from './station/StationScreen';
+
+export const loadsRoutes: RouteDefinition[] = [
+  { name: 'Wash', component: WashScreen, permissions: ['wash'] },
+  { name: 'Sterilize', component: SterilizeScreen, permissions: ['sterilize'] },
+  { name: 'FinishLoad', component: FinishLoadScreen, permissions: ['wash', 'sterilize'] },
+  { name: 'MachineTest', component: MachineTestScreen, permissions: ['sterilize'] },
+  { name: 'Programs', component: ProgramsScreen, permissions: ['administer'] },
+  { name: 'ProgramForm', component: ProgramFormScreen, permissions: ['administer'] },
+];

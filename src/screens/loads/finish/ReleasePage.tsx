@@ -1,0 +1,115 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MainAction } from '@/components/controls/MainAction';
+import { Text } from '@/components/controls/Text';
+import { Banner } from '@/components/feedback/Banner';
+import { Dialog } from '@/components/layout/Dialog';
+import { PageLayout } from '@/components/layout/PageLayout';
+import type { LoadRead } from '@/generated/api';
+
+import { BiologicalRecallDialog } from '../BiologicalRecallDialog';
+import { FieldErrorNotice } from '../FieldErrorNotice';
+import { formatLimit } from '../params';
+import { LoadPacksCard, LoadSummaryCard } from './LoadCards';
+import { EarlyReleaseCard, IndicatorsCard, ReachedValuesCard, RemarksCard } from './ReleaseCards';
+import type { ReleaseRequest } from './releaseForm';
+import { type Release, useRelease } from './useRelease';
+
+export function ReleasePage({ load }: { load: LoadRead }): ReactElement {
+  const release = useRelease(load);
+  const { form, values, verdict, unconfirmedFailure } = release;
+  const isSterilizer = load.kind === 'sterilize';
+  const wetPacks = {
+    ids: values.wetPackIds,
+    onChange: (ids: string[]) => form.setValue('wetPackIds', ids),
+  };
+  return (
+    <PageLayout
+      leadingSide={<LoadSummaryCard load={load} />}
+      side={<LoadPacksCard packs={release.packs} wetPacks={isSterilizer ? wetPacks : undefined} />}
+      footer={<ReleaseAction release={release} />}
+    >
+      <ReachedValuesCard release={release} />
+      {isSterilizer && <IndicatorsCard release={release} />}
+      {verdict.needsEarlyReason && <EarlyReleaseCard release={release} />}
+      <RemarksCard release={release} />
+      {unconfirmedFailure && <FailureDialog release={release} request={unconfirmedFailure} />}
+    </PageLayout>
+  );
+}
+
+function ReleaseAction({ release }: { release: Release }): ReactElement {
+  const { load, verdict, passingPackCount } = release;
+  const { t } = useTranslation();
+  const label = {
+    incomplete: t(`loads.${load.kind}.finishTitle`),
+    pass: t(`loads.${load.kind}.pass`, { count: passingPackCount }),
+    pending: t('loads.finish.wait'),
+    fail: t('loads.finish.fail'),
+  }[verdict.outcome];
+  return (
+    <>
+      <FieldErrorNotice errors={release.form.formState.errors} />
+      <MainAction
+        variant={verdict.outcome === 'fail' ? 'danger' : 'primary'}
+        label={label}
+        mutation={release.mutation}
+        onPress={release.submit}
+      />
+    </>
+  );
+}
+
+interface FailureDialogProps {
+  release: Release;
+  request: ReleaseRequest;
+}
+
+/** A failure cannot be undone and may come from a mistyped value, so it names its causes first. */
+function FailureDialog({ release, request }: FailureDialogProps): ReactElement {
+  const { load, verdict, mutation, cancelFailure } = release;
+  const { t } = useTranslation();
+  const confirmFailure = () => mutation.sendRelease(request, release.photos);
+  if (request.biPass === false && load.equipmentId) {
+    return (
+      <BiologicalRecallDialog
+        equipmentId={load.equipmentId}
+        timing={{ loadId: load.id }}
+        mutation={mutation}
+        onConfirm={confirmFailure}
+        onClose={cancelFailure}
+      />
+    );
+  }
+  const causes = [
+    ...verdict.missedLimits.map((name) =>
+      t('loads.finish.limitCause', {
+        name: t(`loads.param.${name}`),
+        value: verdict.params[name],
+        limit: formatLimit(load.limits, name),
+      }),
+    ),
+    ...verdict.failedIndicators.map((name) =>
+      t('loads.finish.indicatorCause', { name: t(`loads.indicator.${name}`) }),
+    ),
+    request.note,
+  ];
+  return (
+    <Dialog
+      title={t('loads.finish.failTitle')}
+      onClose={cancelFailure}
+      footer={
+        <MainAction
+          variant="danger"
+          label={t(`loads.${load.kind}.confirmFailure`, { count: load.packCount })}
+          mutation={mutation}
+          onPress={confirmFailure}
+        />
+      }
+    >
+      <Banner tone="red" message={causes.filter(Boolean).join('\n')} />
+      <Text>{t(`loads.${load.kind}.failureEffect`, { count: load.packCount })}</Text>
+    </Dialog>
+  );
+}
