@@ -29,7 +29,9 @@ test.each([
   [{ endedAt: '2027-01-11T08:10:00Z' }, 20, 'awaiting_release'],
   [{ endedAt: '2027-01-11T08:10:00Z', releasedBy: 'user' }, 20, 'awaiting_biological'],
 ])('a load with %j after %i minutes is %s', (values, minutes, expectedPhase) => {
-  expect(getLoadPhase({ ...LOAD, ...values }, START_TIME + minutes * MINUTE_MS)).toBe(expectedPhase);
+  expect(getLoadPhase({ ...LOAD, ...values }, START_TIME + minutes * MINUTE_MS)).toBe(
+    expectedPhase,
+  );
 });
 
 test('a release is early until the hold time that was set has passed', () => {

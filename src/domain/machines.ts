@@ -1,10 +1,6 @@
-import { addHours } from 'date-fns/addHours';
-
 import type { EquipmentRead, LoadRead } from '@/generated/api';
 
 import type { Formatter } from './formatter';
-
-export const BIOLOGICAL_TEST_INTERVAL_DAYS = 7;
 
 /** The load inside the machine. One that has ended and waits for a result is not. */
 export function findOccupyingLoad(
@@ -23,12 +19,4 @@ export function getVacuumResult(
   const testedAt = machine.lastVacuumTestAt;
   const isSameDay = testedAt && formatter.formatIsoDate(testedAt) === formatter.formatIsoDate(time);
   return isSameDay ? machine.lastVacuumTestPass : null;
-}
-
-export function isBiologicalTestDue(machine: EquipmentRead, now: number): boolean {
-  const testedAt = machine.lastBiologicalTestAt;
-  return (
-    machine.kind === 'sterilizer' &&
-    (!testedAt || addHours(testedAt, BIOLOGICAL_TEST_INTERVAL_DAYS * 24).getTime() <= now)
-  );
 }

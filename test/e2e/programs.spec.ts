@@ -1,4 +1,11 @@
-import { chooseOption, findButton, findField, findText, openSection, signIn } from './support/actions';
+import {
+  chooseOption,
+  findButton,
+  findField,
+  findText,
+  openSection,
+  signIn,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(async ({ page, emptyCenter }) => {

@@ -101,7 +101,10 @@ test('128 °C on a 134 °C program can only fail', async ({ page, center }) => {
   await expect(findText(page, 'Temperature was 128, and must be 134–137 °C.')).toBeVisible();
 });
 
-test('a temperature typed with a Chinese full stop is stored as meant', async ({ page, center }) => {
+test('a temperature typed with a Chinese full stop is stored as meant', async ({
+  page,
+  center,
+}) => {
   await openRelease(page, center, await center.addPackedPacks());
 
   await enterPassingRelease(page, '134。5');

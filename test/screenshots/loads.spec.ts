@@ -21,7 +21,10 @@ async function pickWaitingPacks(page, count) {
   await findButton(page, /^(Pick from waiting packs|从待处理中选择)$/).click();
   const dialog = page.getByRole('dialog');
   for (let index = 0; index < count; index += 1) {
-    await dialog.getByRole('button', { name: /\d{4} \d{4}/ }).first().click();
+    await dialog
+      .getByRole('button', { name: /\d{4} \d{4}/ })
+      .first()
+      .click();
   }
   await findButton(dialog, /^(Done|完成)$/).click();
 }
@@ -46,12 +49,20 @@ test('Sterilize and release', async ({ page }) => {
   await pickWaitingPacks(page, 6);
   await chooseOption(page, 'Sterilizer', 'Sterilizer 3');
   await selectOption(page, 'Program', '134 °C pre-vacuum');
-  await captureScreen(page, 'loads-sterilize-filled', ['tablet', 'tablet-dark', 'portrait', 'small']);
+  await captureScreen(page, 'loads-sterilize-filled', [
+    'tablet',
+    'tablet-dark',
+    'portrait',
+    'small',
+  ]);
   await openRunningLoad(page, /Sterilizer 1/);
   await captureScreen(page, 'loads-release-blank');
   await enterReachedValues(page, '128');
   await chooseOption(page, 'Chemical indicator', 'Fail');
-  await page.getByRole('checkbox', { name: /\d{4} \d{4}/ }).first().click();
+  await page
+    .getByRole('checkbox', { name: /\d{4} \d{4}/ })
+    .first()
+    .click();
   await captureScreen(page, 'loads-release-failing', ['tablet-dark', 'small']);
   await findButton(page, 'Fail this load').click();
   await captureScreen(page, 'loads-release-confirmation', ['phone']);
@@ -89,7 +100,9 @@ test('Sterilize in Chinese', async ({ page }) => {
   await openSection(page, '灭菌');
   await pickWaitingPacks(page, 3);
   await captureScreen(page, 'loads-sterilize-chinese');
-  await findButton(page, /剩余|待放行/).first().click();
+  await findButton(page, /剩余|待放行/)
+    .first()
+    .click();
   await captureScreen(page, 'loads-release-chinese', ['tablet']);
 });
 

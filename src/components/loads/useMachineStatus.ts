@@ -6,6 +6,8 @@ import type { EquipmentRead } from '@/generated/api';
 import { useFormatter } from '@/state/formatter';
 import { useCurrentTime } from '@/state/time';
 
+import { useReasonText } from '../equipment/useReasonText';
+
 interface MachineStatus {
   isInService: boolean;
   /** Why the machine is not in service, or else its latest test or load. */
@@ -17,6 +19,7 @@ export function useMachineStatus(): (machine: EquipmentRead) => MachineStatus {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const now = useCurrentTime();
+  const getReasonText = useReasonText();
 
   function describeIdleMachine(machine: EquipmentRead): string {
     if (machine.kind === 'sterilizer') {
@@ -33,11 +36,10 @@ export function useMachineStatus(): (machine: EquipmentRead) => MachineStatus {
   }
 
   return (machine) => {
-    const status = getEquipmentState(machine, formatter.formatIsoDate(now));
-    const isInService = status.state === 'in_service';
+    const { reason } = getEquipmentState(machine, formatter.formatIsoDate(now));
     return {
-      isInService,
-      description: isInService ? describeIdleMachine(machine) : 'TODO',
+      isInService: reason === null,
+      description: reason ? getReasonText(machine, reason) : describeIdleMachine(machine),
     };
   };
 }

@@ -1,14 +1,17 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { PageLayout } from '@/components/layout/PageLayout';
 import { Screen } from '@/components/layout/Screen';
+import { Row, Stack } from '@/components/layout/Stack';
 import { useSession } from '@/security/useSession';
 import { useFormatter } from '@/state/formatter';
 import { useCurrentTime, useExpiryCheckTime } from '@/state/time';
 import { usePacks } from '@/state/workingSet';
 import { useIsWide } from '@/theme/useTheme';
 
+import { MachinesCard } from './MachinesCard';
 import { Notices } from './Notices';
 import { SetupChecklist } from './SetupChecklist';
 import { countWaitingPacks } from './stationCounts';
@@ -29,8 +32,22 @@ export function HomeScreen(): ReactElement {
         <Notices counts={counts} />
         <SetupChecklist />
         <StationTiles counts={counts} />
-        <ToolTiles />
+        {isWide ? (
+          <Row gap="lg" align="flex-start">
+            <MachinesCard style={styles.machines} />
+            <Stack isFlexible>
+              <ToolTiles />
+            </Stack>
+          </Row>
+        ) : (
+          <>
+            <ToolTiles />
+            <MachinesCard />
+          </>
+        )}
       </PageLayout>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ machines: { flex: 1.1 } });

@@ -75,7 +75,9 @@ function MachineRow({ machine }: { machine: EquipmentRead }): ReactElement {
     ) : (
       <EquipmentStateChip equipment={machine} />
     );
-    return <ListRow title={machine.name} subtitle={description} trailing={chip} onPress={onPress} />;
+    return (
+      <ListRow title={machine.name} subtitle={description} trailing={chip} onPress={onPress} />
+    );
   }
   return (
     <ListRow

@@ -5,7 +5,7 @@ import { MainAction } from '@/components/controls/MainAction';
 import { Banner } from '@/components/feedback/Banner';
 import { QueryPlaceholder } from '@/components/feedback/QueryState';
 import { Dialog } from '@/components/layout/Dialog';
-import { RecallScopeSummary } from '@/components/loads/RecallScopeSummary';
+import { RecallScopeSummary } from '@/components/recall/RecallScopeSummary';
 import { type BiologicalTestTiming, useBiologicalRecallScope } from '@/state/loads';
 
 interface BiologicalRecallDialogProps {

@@ -106,6 +106,11 @@ export class TestCenter {
     return (await this.api.get('/sync')).changes;
   }
 
+  async readPackStatuses(packs) {
+    const storedPacks = (await this.readWorkingSet()).packs;
+    return packs.map(({ id }) => storedPacks.find((pack) => pack.id === id).status);
+  }
+
   async createBarcode() {
     this.#deviceNumber ??= (await this.api.post('/device-numbers')).deviceNumber;
     return buildBarcode(this.#deviceNumber, ++this.#recordCount);

@@ -8,9 +8,9 @@ import { Card } from '@/components/layout/Card';
 import { PageLayout } from '@/components/layout/PageLayout';
 import type { LoadRead } from '@/generated/api';
 
+import { LoadPacksCard, LoadSummaryCard, useLoadedPacks } from './LoadCards';
 import { TestAction, TestResultFields } from '../machineTest/TestFields';
 import { useMachineTest } from '../machineTest/useMachineTest';
-import { LoadPacksCard, LoadSummaryCard, useLoadedPacks } from './LoadCards';
 
 /** The last step of a released load that waits for its biological indicator. */
 export function BiologicalResultPage({ load }: { load: LoadRead }): ReactElement {

@@ -2,7 +2,6 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
-import { CheckMark } from '@/components/controls/CheckboxField';
 import { Chip } from '@/components/controls/Chip';
 import { Text } from '@/components/controls/Text';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
@@ -87,7 +86,7 @@ export function LoadPacksCard({ packs, wetPacks }: LoadPacksCardProps): ReactEle
         key={pack.id}
         pack={pack}
         tone={isWet(pack) ? 'amber' : undefined}
-        leading={<CheckMark isChecked={isWet(pack)} />}
+        isChecked={isWet(pack)}
         trailing={isWet(pack) && <Chip tone="red" label={t('loads.finish.wet')} />}
         onPress={() => wetPacks.onChange(isWet(pack) ? otherIds : [...otherIds, pack.id])}
       />

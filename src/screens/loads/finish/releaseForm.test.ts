@@ -53,7 +53,9 @@ test.each([
   { vacuumResult: 'fail' },
   { hasOtherFault: true, note: 'Door leaked' },
 ])('a release with %j fails the load', (values) => {
-  expect(parseRelease(STERILIZER_LOAD, { ...PASSING_VALUES, ...values }).data.decision).toBe('fail');
+  expect(parseRelease(STERILIZER_LOAD, { ...PASSING_VALUES, ...values }).data.decision).toBe(
+    'fail',
+  );
 });
 
 test('a wash below its A0 limit cannot be marked as passed', () => {

@@ -138,7 +138,15 @@ export function buildReleaseSchema(
         lateReason: requireIf(isLate, noteField),
       })
       .transform(
-        ({ tempC, holdMin, pressureKPa, a0, disinfectant, contactMin, ...fields }): ReleaseRequest => ({
+        ({
+          tempC,
+          holdMin,
+          pressureKPa,
+          a0,
+          disinfectant,
+          contactMin,
+          ...fields
+        }): ReleaseRequest => ({
           decision: isFailed ? 'fail' : 'pass',
           reachedParams: { tempC, holdMin, pressureKPa, a0, disinfectant, contactMin },
           ciPass: parseResult(fields.chemicalResult),

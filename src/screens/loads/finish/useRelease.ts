@@ -16,7 +16,11 @@ import {
   type ReleaseValues,
   type ReleaseVerdict,
 } from './releaseForm';
-import { getReleaseDraftName, type ReleaseMutation, useReleaseMutation } from './useReleaseMutation';
+import {
+  getReleaseDraftName,
+  type ReleaseMutation,
+  useReleaseMutation,
+} from './useReleaseMutation';
 
 export interface Release {
   load: LoadRead;

@@ -10,8 +10,8 @@ import { Card } from '@/components/layout/Card';
 import { PageLayout } from '@/components/layout/PageLayout';
 import { Screen } from '@/components/layout/Screen';
 import type { ScreenProps } from '@/config/routes';
+import { BIOLOGICAL_TEST_INTERVAL_DAYS, needsBiologicalTest } from '@/domain/equipment';
 import { joinDetails } from '@/domain/formatter';
-import { BIOLOGICAL_TEST_INTERVAL_DAYS, isBiologicalTestDue } from '@/domain/machines';
 import type { EquipmentRead } from '@/generated/api';
 import { useFormatter } from '@/state/formatter';
 import { useMachines, useRecentLoads } from '@/state/loads';
@@ -78,7 +78,7 @@ function MachineNotice({ machine }: { machine: EquipmentRead }): ReactElement | 
     const message = t('loads.test.passesNeeded', { count });
     return <Banner tone="red" title={t('loads.test.outOfService')} message={message} />;
   }
-  if (!isBiologicalTestDue(machine, now)) return null;
+  if (!needsBiologicalTest(machine, now)) return null;
   const message = t('loads.test.biologicalDue', { days: BIOLOGICAL_TEST_INTERVAL_DAYS });
   return <Banner tone="amber" icon="flask-outline" message={message} />;
 }

@@ -67,7 +67,9 @@ function ProgramRow({ program }: { program: ProgramRead }): ReactElement {
       )}
       leading={<IconTile {...SECTION_APPEARANCES[SECTIONS[program.kind]]} size={40} />}
       trailing={
-        !program.active && <Chip tone="neutral" icon="cancel" label={t('loads.programs.inactive')} />
+        !program.active && (
+          <Chip tone="neutral" icon="cancel" label={t('loads.programs.inactive')} />
+        )
       }
       onPress={() => navigation.navigate('ProgramForm', { programId: program.id })}
     />

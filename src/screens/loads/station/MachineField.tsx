@@ -7,6 +7,7 @@ import { Text } from '@/components/controls/Text';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Stack } from '@/components/layout/Stack';
 import { useMachineStatus } from '@/components/loads/useMachineStatus';
+import { joinDetails } from '@/domain/formatter';
 import { getLoadPhase, getRemainingMinutes } from '@/domain/loads';
 import { findOccupyingLoad } from '@/domain/machines';
 import type { EquipmentRead } from '@/generated/api';
@@ -26,7 +27,10 @@ export function MachineField({ startForm }: { startForm: StartForm }): ReactElem
 
   function describeMachine(machine: EquipmentRead): string {
     const load = findOccupyingLoad(machine, openLoads);
-    if (!load) return getMachineStatus(machine).description;
+    if (!load) {
+      const { isInService, description } = getMachineStatus(machine);
+      return joinDetails(!isInService && t('loads.machine.unavailable'), description);
+    }
     return getLoadPhase(load, now) === 'running'
       ? t('loads.machine.running', { minutes: getRemainingMinutes(load, now) })
       : t(`loads.${kind}.occupied`);

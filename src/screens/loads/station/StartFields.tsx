@@ -13,8 +13,8 @@ import {
   FormTextField,
 } from '@/components/forms/FormFields';
 import { Row, Stack } from '@/components/layout/Stack';
+import { BIOLOGICAL_TEST_INTERVAL_DAYS, needsBiologicalTest } from '@/domain/equipment';
 import { holdsImplant } from '@/domain/loads';
-import { BIOLOGICAL_TEST_INTERVAL_DAYS, isBiologicalTestDue } from '@/domain/machines';
 import type { PackRead } from '@/generated/api';
 import { useCollection } from '@/state/workingSet';
 
@@ -55,27 +55,27 @@ export function CycleFields({ startForm }: FieldsProps): ReactElement {
   const { control } = startForm.form;
   if (!startForm.needsMachine) return <Banner tone="blue" message={t('loads.station.manual')} />;
   return (
-      <Row align="flex-start" isWrapping>
-        <FormTextField
-          control={control}
-          name="cycleNo"
-          label={t('loads.cycleNumber')}
-          keyboardType="number-pad"
-          style={styles.half}
-        />
-        {startForm.kind === 'sterilize' &&
-          STEAM_PARAMS.map((name) => (
-            <FormTextField
-              key={name}
-              control={control}
-              name={name}
-              label={t(`loads.param.${name}`)}
-              unit={getParamUnit(name)}
-              keyboardType="decimal-pad"
-              style={styles.half}
-            />
-          ))}
-      </Row>
+    <Row align="flex-start" isWrapping>
+      <FormTextField
+        control={control}
+        name="cycleNo"
+        label={t('loads.cycleNumber')}
+        keyboardType="number-pad"
+        style={styles.half}
+      />
+      {startForm.kind === 'sterilize' &&
+        STEAM_PARAMS.map((name) => (
+          <FormTextField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`loads.param.${name}`)}
+            unit={getParamUnit(name)}
+            keyboardType="decimal-pad"
+            style={styles.half}
+          />
+        ))}
+    </Row>
   );
 }
 
@@ -103,7 +103,7 @@ export function BiologicalNotice({
   function findMessage(): string | null {
     if (holdsImplant(packs, templates)) return t('loads.station.implantNotice');
     if (program?.requiresBiological) return t('loads.station.programNotice');
-    if (!machine || !isBiologicalTestDue(machine, now)) return null;
+    if (!machine || !needsBiologicalTest(machine, now)) return null;
     return t('loads.station.weeklyNotice', { days: BIOLOGICAL_TEST_INTERVAL_DAYS });
   }
 

@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { HeaderAction } from '@/components/layout/HeaderAction';
 import { ListLayout } from '@/components/layout/ListLayout';
 import { Screen } from '@/components/layout/Screen';
+import { RewashDialog } from '@/components/packs/RewashDialog';
 import { ScannedPackRow, ScannedPacksHeader } from '@/components/packs/ScannedPacks';
 import { ScanField } from '@/components/scanning/ScanField';
 import { joinDetails } from '@/domain/formatter';
@@ -21,7 +22,7 @@ import { FieldErrorNotice } from '../FieldErrorNotice';
 import { usePrintStickers } from '../usePrintStickers';
 import { MachineField } from './MachineField';
 import { OpenLoads } from './OpenLoads';
-import { RewashAction, RewashDialog } from './Rewash';
+import { RewashAction } from './RewashAction';
 import {
   BiologicalNotice,
   CycleFields,
@@ -51,9 +52,12 @@ function StationScreen({ kind }: { kind: LoadKind }): ReactElement {
   const section = kind === 'wash' ? 'Wash' : 'Sterilize';
   const testedMachine = startForm.machine ?? startForm.machines[0];
   const waitingCount = list.waitingPacks.length;
-  const waitingText = t(list.packs.length > 0 ? 'loads.station.moreWaiting' : 'loads.station.waiting', {
-    count: waitingCount,
-  });
+  const waitingText = t(
+    list.packs.length > 0 ? 'loads.station.moreWaiting' : 'loads.station.waiting',
+    {
+      count: waitingCount,
+    },
+  );
   return (
     <Screen
       title={isWide ? t(`loads.${kind}.title`) : t(`terms.section.${section}`)}
@@ -66,7 +70,9 @@ function StationScreen({ kind }: { kind: LoadKind }): ReactElement {
               <HeaderAction
                 icon="flask-outline"
                 label={t('loads.test.title')}
-                onPress={() => navigation.navigate('MachineTest', { equipmentId: testedMachine.id })}
+                onPress={() =>
+                  navigation.navigate('MachineTest', { equipmentId: testedMachine.id })
+                }
               />
             )}
           </>
@@ -113,7 +119,7 @@ function StationScreen({ kind }: { kind: LoadKind }): ReactElement {
       {rewashedPack && (
         <RewashDialog
           pack={rewashedPack}
-          onSaved={() => list.removePack(rewashedPack)}
+          onSaved={() => list.removePacks([rewashedPack])}
           onClose={() => setRewashedPack(null)}
         />
       )}
