@@ -6,6 +6,7 @@ import { ChoiceField, type Option } from '@/components/controls/ChoiceField';
 import { Text } from '@/components/controls/Text';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Stack } from '@/components/layout/Stack';
+import { LOAD_KIND_APPEARANCES } from '@/components/loads/LoadChips';
 import { useMachineStatus } from '@/components/loads/useMachineStatus';
 import { joinDetails } from '@/domain/formatter';
 import { getLoadPhase, getRemainingMinutes } from '@/domain/loads';
@@ -13,7 +14,6 @@ import { findOccupyingLoad } from '@/domain/machines';
 import type { EquipmentRead } from '@/generated/api';
 import { usePermission } from '@/security/useSession';
 import { MACHINE_KINDS } from '@/state/loads';
-import { SECTION_APPEARANCES } from '@/theme/icons';
 
 import type { StartForm } from './useStartForm';
 
@@ -48,7 +48,7 @@ export function MachineField({ startForm }: { startForm: StartForm }): ReactElem
   if (machines.length === 0) {
     return (
       <EmptyState
-        {...SECTION_APPEARANCES[kind === 'wash' ? 'Wash' : 'Sterilize']}
+        {...LOAD_KIND_APPEARANCES[kind]}
         title={t(`loads.${kind}.noMachine`)}
         message={t(canAddMachine ? 'loads.station.addMachine' : 'loads.station.askForMachine')}
         action={
