@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, IconButton } from '@/components/controls/Button';
 import { Icon } from '@/components/controls/Icon';
@@ -9,13 +10,14 @@ import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { FormDateField, FormTextField } from '@/components/forms/FormFields';
 import { ListLayout } from '@/components/layout/ListLayout';
 import { Screen } from '@/components/layout/Screen';
-import { Stack } from '@/components/layout/Stack';
+import { Row, Stack } from '@/components/layout/Stack';
 import { PackRow } from '@/components/packs/PackRow';
 import { ScannedPackRow, ScannedPacksHeader } from '@/components/packs/ScannedPacks';
 import { ScanField } from '@/components/scanning/ScanField';
 import type { PackRead } from '@/generated/api';
 import { useFormatter } from '@/state/formatter';
 import { useDepartmentName } from '@/state/workingSet';
+import { spacing, typography } from '@/theme/tokens';
 
 import { type ReportUse, useReportUse } from './useReportUse';
 import type { ConfirmedPack, UsedPacks } from './useUsedPacks';
@@ -61,7 +63,7 @@ export function ReportUseScreen(): ReactElement {
             message={t('reportUse.emptyHint')}
           />
         }
-        form={<ProcedureFields report={report} />}
+        leadingForm={<ProcedureFields report={report} />}
         footer={
           <MainAction
             mutation={report.save}
@@ -114,7 +116,7 @@ function ProcedureFields({ report }: { report: ReportUse }): ReactElement {
   const { control, isScanningPatient } = report;
   return (
     <>
-      <Stack gap="sm">
+      <Row gap="sm" align="flex-start">
         <FormTextField
           control={control}
           name="patientRef"
@@ -122,15 +124,38 @@ function ProcedureFields({ report }: { report: ReportUse }): ReactElement {
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
+          style={styles.patientField}
         />
-        <Button
+        <IconButton
+          isOutlined
           icon={isScanningPatient ? 'close' : 'barcode-scan'}
+          color="link"
           label={t(isScanningPatient ? 'reportUse.cancelScanPatient' : 'reportUse.scanPatient')}
           onPress={report.toggleScanningPatient}
+          style={styles.besideInput}
         />
-      </Stack>
-      <FormDateField control={control} name="procedureDate" label={t('reportUse.procedureDate')} />
-      <FormTextField control={control} name="theatre" label={t('reportUse.theatre')} />
+      </Row>
+      <Row gap="sm" align="flex-start" isWrapping>
+        <FormDateField
+          control={control}
+          name="procedureDate"
+          label={t('reportUse.procedureDate')}
+          style={styles.date}
+        />
+        <FormTextField
+          control={control}
+          name="theatre"
+          label={t('reportUse.theatre')}
+          style={styles.theatre}
+        />
+      </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  patientField: { flex: 1 },
+  besideInput: { marginTop: typography.small.lineHeight + spacing.xs },
+  date: { flexGrow: 1, flexBasis: 160 },
+  theatre: { flexGrow: 1, flexBasis: 120 },
+});

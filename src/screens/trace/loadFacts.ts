@@ -114,9 +114,10 @@ export function listLoadRemarks(load: TracedLoad): Fact[] {
 }
 
 export function describeLocation(pack: PackSummary): string {
+  const department = pack.deptName;
   const location = pack.isReturned
-    ? i18n.t('trace.load.returned')
-    : (pack.deptName ?? i18n.t('trace.load.inCenter'));
+    ? i18n.t(department ? 'trace.load.returnedFrom' : 'trace.load.returned', { department })
+    : (department ?? i18n.t('trace.load.inCenter'));
   const isUnreported = pack.isReturned && pack.status === 'dispatched' && !pack.isUsed;
   return joinDetails(
     location,

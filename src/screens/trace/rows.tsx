@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Icon, IconTile } from '@/components/controls/Icon';
 import { DetailRow } from '@/components/layout/Card';
@@ -8,7 +9,6 @@ import { PackRow, PackStatusChip } from '@/components/packs/PackRow';
 import { joinDetails } from '@/domain/formatter';
 import { formatLoadName } from '@/domain/loadText';
 import type { PackSummary, TracedLoad } from '@/generated/api';
-import { i18n } from '@/locales/i18n';
 import { useFormatter } from '@/state/formatter';
 import { useIsWide } from '@/theme/useTheme';
 
@@ -24,6 +24,7 @@ export function FactRows({ facts }: { facts: Fact[] }): ReactElement[] {
 }
 
 export function LoadRow({ load }: { load: TracedLoad }): ReactElement {
+  const { t } = useTranslation();
   const formatter = useFormatter();
   const isWide = useIsWide();
   const { openLoad } = useTraceLinks();
@@ -37,7 +38,7 @@ export function LoadRow({ load }: { load: TracedLoad }): ReactElement {
       subtitle={joinDetails(
         formatter.formatDateTime(load.startedAt),
         isWide && load.equipmentName && load.program,
-        i18n.t('common.packCount', { count: load.packCount }),
+        isWide && t('common.packCount', { count: load.packCount }),
       )}
       trailing={<LoadStatusChip load={load} />}
       onPress={() => openLoad(load.id)}

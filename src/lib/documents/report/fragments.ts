@@ -8,6 +8,7 @@ type HeadingLevel = 'title' | 'heading' | 'minorHeading';
 
 /** A taller row or notice is split, so that every fragment fits on a page. */
 const MAX_FRAGMENT_LINES = 20;
+const MAX_UNSPLIT_FACTS_MM = 90;
 const IMAGES_PER_ROW = { signature: 3, photo: 2 };
 const FACT_COLUMNS: ReportColumn[] = [2, 3, 2, 3].map((weight) => ({ title: '', weight }));
 const ROW_PADDING_MM = 2 * METRICS.cellPadding + METRICS.border;
@@ -81,13 +82,15 @@ function buildTable({ columns, rows }: BlockOf<'table'>, widthMm: number): Fragm
 }
 
 function buildFacts({ facts }: BlockOf<'facts'>, widthMm: number): Fragment[] {
-  return splitIntoChunks(facts, 2).flatMap((pair) => {
+  const rows = splitIntoChunks(facts, 2).flatMap((pair) => {
     const cells = pair.flatMap(({ label, value }): ReportCell[] => [
       { text: label, tone: 'neutral' },
       typeof value === 'string' ? { text: value, isStrong: true } : { isStrong: true, ...value },
     ]);
     return buildRow(cells, FACT_COLUMNS, widthMm);
   });
+  const isShort = rows.reduce((sum, row) => sum + row.heightMm, 0) <= MAX_UNSPLIT_FACTS_MM;
+  return rows.map((row, index) => ({ ...row, keepsWithNext: isShort && index < rows.length - 1 }));
 }
 
 function buildNotice({ tone, title, lines }: BlockOf<'notice'>, widthMm: number): Fragment[] {

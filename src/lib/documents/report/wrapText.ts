@@ -1,6 +1,6 @@
 /** Widths in em, rounded up from Helvetica Bold and Roboto Bold. Other scripts count as 1 em. */
 const CHARACTER_WIDTHS: [RegExp, number][] = [
-  [/[ ijlI.,:;'|!·]/, 0.3],
+  [/[ \u00a0ijlI.,:;'|!·]/, 0.3],
   [/[ftr()/-]/, 0.38],
   [/[mwMW@%]/, 0.94],
   [/[A-Z&]/, 0.73],
@@ -41,5 +41,6 @@ function wrapParagraph(paragraph: string, maxWidthEm: number): string[] {
 export function wrapText(text: string, maxWidthEm: number): string[] {
   return text
     .split(/[\r\n]+/)
-    .flatMap((paragraph) => wrapParagraph(paragraph.replace(/\s+/g, ' '), maxWidthEm));
+    .flatMap((paragraph) => wrapParagraph(paragraph.replace(/[ \t]+/g, ' '), maxWidthEm))
+    .map((line) => line.replaceAll('\u00a0', ' '));
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/controls/Button';
+import { Button, type ButtonProps } from '@/components/controls/Button';
 import { Chip } from '@/components/controls/Chip';
 import { CachedNotice, QueryPlaceholder } from '@/components/feedback/QueryState';
 import { CardHeader } from '@/components/layout/Card';
@@ -14,7 +14,7 @@ import type { ScreenProps } from '@/config/routes';
 import { joinDetails } from '@/domain/formatter';
 import { formatLoadName } from '@/domain/loadText';
 import type { LoadDetail } from '@/generated/api';
-import { usePermission } from '@/security/useSession';
+import { hasPermission, usePermission, useSession } from '@/security/useSession';
 import { useFormatter } from '@/state/formatter';
 import { useLoadDetail } from '@/state/traces';
 
@@ -28,6 +28,7 @@ export function LoadDetailScreen({ route }: ScreenProps<'LoadDetail'>): ReactEle
   const query = useLoadDetail(route.params.loadId);
   const print = useLoadRecordPrint(route.params.loadId);
   const load = query.data;
+  const mainAction = useMainAction(load);
   if (!load) {
     return (
       <Screen title={t('trace.load.title')}>
@@ -73,27 +74,37 @@ export function LoadDetailScreen({ route }: ScreenProps<'LoadDetail'>): ReactEle
             <LoadActions load={load} />
           </>
         }
+        footer={mainAction && <Button isLarge {...mainAction} />}
       />
     </Screen>
   );
+}
+
+/** An operator finishes a running load. A quality manager recalls a load in any state. */
+function useMainAction(load: LoadDetail | undefined): ButtonProps | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user } = useSession();
+  if (!load) return null;
+  const loadId = load.id;
+  if (load.result === 'running' && hasPermission(user, [load.kind])) {
+    const onPress = () => navigation.navigate('FinishLoad', { loadId });
+    return { variant: 'primary', label: t('trace.load.finish'), onPress };
+  }
+  if (!load.recalledAt && hasPermission(user, ['manage_quality'])) {
+    const onPress = () => navigation.navigate('Recall', { loadId });
+    return { icon: 'alert-outline', label: t('trace.load.recall'), onPress };
+  }
+  return null;
 }
 
 function LoadActions({ load }: { load: LoadDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: loadId, equipmentId } = load;
-  const canFinish = usePermission(load.kind) && load.result === 'running';
   const canTest = usePermission('sterilize') && load.kind === 'sterilize';
-  const canRecall = usePermission('manage_quality') && !load.recalledAt;
   return (
     <Stack gap="sm">
-      {canFinish && (
-        <Button
-          variant="primary"
-          label={t('trace.load.finish')}
-          onPress={() => navigation.navigate('FinishLoad', { loadId })}
-        />
-      )}
       {canTest && equipmentId && (
         <Button
           icon="test-tube"
@@ -106,13 +117,6 @@ function LoadActions({ load }: { load: LoadDetail }): ReactElement {
         label={t('trace.pack.reportIssue')}
         onPress={() => navigation.navigate('ReportIssue', { loadId })}
       />
-      {canRecall && (
-        <Button
-          icon="alert-outline"
-          label={t('trace.load.recall')}
-          onPress={() => navigation.navigate('Recall', { loadId })}
-        />
-      )}
     </Stack>
   );
 }

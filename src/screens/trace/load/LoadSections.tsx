@@ -120,7 +120,7 @@ export function LoadRecord({ load }: { load: LoadDetail }): ReactElement {
           </Text>
         </Section>
       ))}
-      {load.media.length > 0 && <MediaGallery media={load.media} />}
+      <MediaGallery media={load.media} ownerId={load.id} />
       {load.issues.length > 0 && (
         <Card isFlush>
           <CardHeader title={t('trace.pack.issues')} />

@@ -9,6 +9,7 @@ import { Dialog } from '@/components/layout/Dialog';
 import { ListRow } from '@/components/layout/ListRow';
 import { Stack } from '@/components/layout/Stack';
 import { MediaGallery } from '@/components/media/MediaGallery';
+import { joinDetails } from '@/domain/formatter';
 import type { TracedCountLine } from '@/generated/api';
 import { usePermission } from '@/security/useSession';
 import { useFormatter } from '@/state/formatter';
@@ -38,7 +39,6 @@ export function EntryDialog({ entry, onClose }: EntryDialogProps): ReactElement 
   const facts = buildFacts([
     [t('trace.entry.time'), time],
     [t('trace.entry.receivedAt'), receivedTime === time ? null : receivedTime],
-    [t('trace.entry.operator'), entry.operator],
     [t('trace.entry.sentBy'), entry.sentByName],
     [t('terms.department'), entry.use?.deptName],
     [t('trace.entry.rate'), rateCents === null ? null : formatter.formatMoney(rateCents)],
@@ -58,13 +58,13 @@ export function EntryDialog({ entry, onClose }: EntryDialogProps): ReactElement 
       }
     >
       <Stack gap="sm">
-        {entry.details ? <Text variant="small">{entry.details}</Text> : null}
+        <Text>{joinDetails(entry.operator, entry.details)}</Text>
         <FactRows facts={facts} />
         {entry.notes.map((note, index) => (
           <Text key={index}>{note}</Text>
         ))}
       </Stack>
-      {media.length > 0 && <MediaGallery media={media} />}
+      <MediaGallery media={media} />
       {entry.lines?.length ? <CountLines lines={entry.lines} /> : null}
     </Dialog>
   );

@@ -12,7 +12,7 @@ import { formatBarcode } from '@/domain/barcodes';
 import { joinDetails } from '@/domain/formatter';
 import type { DatedPackSummary, PackTrace } from '@/generated/api';
 import { useFormatter } from '@/state/formatter';
-import { radius } from '@/theme/tokens';
+import { radius, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
 import { EntryDialog } from './EntryDialog';
@@ -107,7 +107,7 @@ function CycleLink({ label, cycle }: { label: string; cycle: DatedPackSummary })
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
+  card: { flexGrow: 1, gap: spacing.lg },
   titles: { flexGrow: 1, flexShrink: 1 },
   chips: { flexShrink: 1 },
   stage: { flex: 1, height: 6, borderRadius: radius.pill },

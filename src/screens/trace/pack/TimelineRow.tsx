@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -37,14 +37,14 @@ export function TimelineRow({ entry, isLast, onOpen }: TimelineRowProps): ReactE
   const { appearance, load, mark, media } = entry;
   const photoCount = media.filter(({ kind }) => kind === 'photo').length;
   const recordingCount = media.length - photoCount;
-  const links = [
+  const linkText = joinDetails(
     load && formatLoadName(load),
-    entry.lines?.length && t('trace.entry.lines'),
+    Boolean(entry.lines?.length) && t('trace.entry.lines'),
     entry.signature && t('common.signature'),
-    photoCount && t('trace.entry.photos', { count: photoCount }),
-    recordingCount && t('trace.entry.recordings', { count: recordingCount }),
+    photoCount > 0 && t('trace.entry.photos', { count: photoCount }),
+    recordingCount > 0 && t('trace.entry.recordings', { count: recordingCount }),
     canCorrect && t('trace.correction.link'),
-  ].filter(Boolean);
+  );
   return (
     <View role="listitem">
       <Touchable onPress={load ? () => openLoad(load.id) : onOpen} style={styles.row}>
@@ -67,14 +67,10 @@ export function TimelineRow({ entry, isLast, onOpen }: TimelineRowProps): ReactE
           {!isWide && <Text variant="small">{time}</Text>}
           <Text variant="small">
             {joinDetails(entry.operator, entry.details)}
-            {links.map((link) => (
-              <Fragment key={String(link)}>
-                {' · '}
-                <Text variant="smallStrong" color="link">
-                  {link}
-                </Text>
-              </Fragment>
-            ))}
+            {linkText && (isWide ? ' · ' : '\n')}
+            <Text variant="smallStrong" color="link">
+              {linkText}
+            </Text>
           </Text>
           {entry.notes.map((note, index) => (
             <Text key={index} variant="small" color="text">

@@ -18,7 +18,7 @@ export const VERDICT_ICONS: Record<VerdictLevel, IconName> = {
 };
 
 export function VerdictCard({ trace }: { trace: PackTrace }): ReactElement {
-  const tone = trace.verdict.level;
+  const { level: tone, findings } = trace.verdict;
   const { fill, border } = useTheme().tones[tone];
   const { title, lines } = describeVerdict(trace);
   return (
@@ -28,12 +28,18 @@ export function VerdictCard({ trace }: { trace: PackTrace }): ReactElement {
     >
       <Row align={lines.length > 1 ? 'flex-start' : 'center'}>
         <Icon name={VERDICT_ICONS[tone]} tone={tone} size={28} />
-        <Stack gap={lines.length > 1 ? 'xs' : 'none'} isFlexible>
+        <Stack gap={lines.length > 1 ? 'sm' : 'none'} isFlexible>
           <Text variant="bodyStrong" tone={tone}>
             {title}
           </Text>
           {lines.map((line, index) => (
-            <Text key={index} variant="small" tone={tone}>
+            <Text
+              key={index}
+              variant={
+                lines.length > 1 && findings[index]?.level === 'red' ? 'smallStrong' : 'small'
+              }
+              tone={tone}
+            >
               {line}
             </Text>
           ))}

@@ -1,5 +1,4 @@
-import type { Formatter } from '@/domain/formatter';
-import { joinDetails } from '@/domain/formatter';
+import { type Formatter, joinDetails } from '@/domain/formatter';
 import { formatLoadName } from '@/domain/loadText';
 import type { MediaRead, PackTrace, TracedLoad } from '@/generated/api';
 import type { ReportBlock } from '@/lib/documents/report/types';
@@ -28,11 +27,14 @@ export function listLoadAttachments(load: TracedLoad): Attachment[] {
 
 export function listPackAttachments(trace: PackTrace, formatter: Formatter): Attachment[] {
   return [
-    ...buildTimelineEntries(trace, formatter).flatMap(({ title, at, signature, media }) =>
-      [...(signature ? [signature] : []), ...media].map((file) => ({
-        media: file,
-        caption: joinDetails(title, formatter.formatDateTime(at)),
-      })),
+    ...buildTimelineEntries(trace, formatter).flatMap(
+      ({ title, at, details, signature, media }) => {
+        const time = formatter.formatDateTime(at);
+        return [
+          ...(signature ? [{ media: signature, caption: joinDetails(title, details, time) }] : []),
+          ...media.map((file) => ({ media: file, caption: joinDetails(title, time) })),
+        ];
+      },
     ),
     ...trace.loads.flatMap(listLoadAttachments),
     ...trace.issues.flatMap(({ type, createdAt, media }) =>

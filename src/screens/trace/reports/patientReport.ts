@@ -1,7 +1,7 @@
 import { formatBarcode } from '@/domain/barcodes';
 import { type Formatter, joinDetails } from '@/domain/formatter';
 import { formatLoadName } from '@/domain/loadText';
-import type { UseTrace } from '@/generated/api';
+import type { TracedUse, UseTrace } from '@/generated/api';
 import type { Report, ReportBlock } from '@/lib/documents/report/types';
 import { i18n } from '@/locales/i18n';
 import type { PatientUse } from '@/state/traces';
@@ -17,6 +17,28 @@ import {
   listRelatedUses,
   summarizeResult,
 } from '../patientFacts';
+
+const HIDDEN_REF = '••••';
+
+/** One patient's report leaves the center, so it must not identify anyone else. */
+function hideOtherPatients(item: PatientUse): PatientUse {
+  const hideRef = (ref: string) => (ref === item.use.patientRef ? ref : HIDDEN_REF);
+  const hideUses = <Owner extends { uses: TracedUse[] }>(owner: Owner): Owner => ({
+    ...owner,
+    uses: owner.uses.map((use) => ({ ...use, patientRef: hideRef(use.patientRef) })),
+  });
+  const corrections = item.trace.corrections.map((correction) => ({
+    ...correction,
+    previousPatientRef: correction.previousPatientRef && hideRef(correction.previousPatientRef),
+    patientRef: correction.patientRef && hideRef(correction.patientRef),
+  }));
+  return {
+    ...item,
+    trace: { ...hideUses(item.trace), corrections },
+    earlierCycles: item.earlierCycles.map(hideUses),
+    laterCycles: item.laterCycles.map(hideUses),
+  };
+}
 
 function buildIndexTable(items: UseTrace[], formatter: Formatter): ReportBlock {
   return {
@@ -82,11 +104,13 @@ function buildLoadContents(items: PatientUse[], formatter: Formatter): ReportBlo
 
 /** The file's name does not hold the patient reference, because share targets log and show it. */
 export function buildPatientReport(
-  items: PatientUse[],
-  scope: string,
+  uses: PatientUse[],
+  { scope, isOnePatient }: { scope: string; isOnePatient: boolean },
   context: ReportContext,
 ): Report {
   const { formatter } = context;
+  const items = isOnePatient ? uses.map(hideOtherPatients) : uses;
+  const hiddenNote = i18n.t('trace.report.othersHidden', { mask: HIDDEN_REF });
   const title = i18n.t('trace.report.disputeTitle');
   return {
     title,
@@ -95,7 +119,8 @@ export function buildPatientReport(
     blocks: [
       { kind: 'notice', ...summarizeResult(items) },
       buildIndexTable(items, formatter),
-      { kind: 'paragraph', text: i18n.t('trace.report.reviewLine') },
+      ...(isOnePatient ? [{ kind: 'paragraph', text: hiddenNote } as const] : []),
+      { kind: 'paragraph', text: `\n${i18n.t('trace.report.reviewLine')}` },
       ...items.flatMap((item, index): ReportBlock[] => [
         { kind: 'heading', text: `${index + 1}. ${formatPackTitle(item.trace)}`, startsPage: true },
         ...buildPackBlocks(item.trace, context),

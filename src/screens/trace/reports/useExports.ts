@@ -85,7 +85,8 @@ export function usePatientReportExport(filters: PatientFilters, scope: string): 
       PATIENT_REPORT_PAGING,
     );
     const attachments = items.flatMap(({ trace }) => listPackAttachments(trace, formatter));
-    return buildPatientReport(items, scope, await loadContext(attachments));
+    const search = { scope, isOnePatient: Boolean(filters.ref) };
+    return buildPatientReport(items, search, await loadContext(attachments));
   });
 }
 
