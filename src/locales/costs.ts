@@ -6,6 +6,8 @@ export const en = {
   month: 'Month',
   // A date-fns pattern for a month without its year.
   monthNamePattern: 'MMMM',
+  monthSoFar: 'Month to date',
+  subtotal: '{{group}}, subtotal',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   exportSpreadsheet: 'Excel',
@@ -84,6 +86,7 @@ export const en = {
   },
   reversal: {
     open: 'Reverse {{category}}, {{amount}}',
+    hint: 'Entries are never edited. Reverse a mistake with its arrow, and add it again.',
     title: 'Reverse this entry?',
     scope:
       'This takes {{amount}} ({{category}}) out of the cost of {{month}}. The entry and its reversal both stay in the list, and it cannot be undone.',
@@ -161,6 +164,8 @@ export const zh: Translation<typeof en> = {
   reportTitle: '成本报表',
   month: '月份',
   monthNamePattern: 'M月',
+  monthSoFar: '本月至今',
+  subtotal: '{{group}}小计',
   previousMonth: '上个月',
   nextMonth: '下个月',
   exportSpreadsheet: '导出 Excel',
@@ -231,6 +236,7 @@ export const zh: Translation<typeof en> = {
   },
   reversal: {
     open: '冲销{{category}} {{amount}}',
+    hint: '记录不可修改。如有错误，请点击箭头冲销后重新录入。',
     title: '冲销这条记录？',
     scope:
       '将从{{month}}的成本中冲销 {{amount}}（{{category}}）。原记录和冲销记录都会保留，且无法撤销。',

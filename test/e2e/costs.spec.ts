@@ -78,6 +78,17 @@ test('saving again after a lost response adds the cost once', async ({ page, cen
   expect(items).toHaveLength(1);
 });
 
+test('a rotation keeps what was typed into a new cost', async ({ page, center }) => {
+  await openCosts(page, center);
+  await findButton(page, 'Add cost').click();
+  await findField(page, 'Amount').fill('20');
+
+  await page.setViewportSize({ width: 800, height: 1280 });
+
+  await expect(page.getByRole('navigation')).toBeHidden();
+  await expect(findField(page, 'Amount')).toHaveValue('20');
+});
+
 test('a reversed entry leaves the cost', async ({ page, center }) => {
   await addCostEntry(center, 2000);
   await addCostEntry(center, 90000);

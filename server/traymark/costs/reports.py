@@ -117,7 +117,7 @@ def load_department_groups(
             DispatchTotal.pack_count > 0,
         )
         # The id breaks ties, so that renaming a department never moves a cent of cost.
-        .order_by(DispatchTotal.revenue_cents.desc(), Department.id)
+        .order_by(Department.id)
     ).all()
     shares = allocate_cents(cost_cents, [row.instrument_count for row in rows])
     internal: list[DepartmentResult] = []
@@ -133,6 +133,7 @@ def load_department_groups(
 
 
 def build_group(departments: list[DepartmentResult]) -> DepartmentGroup:
+    departments.sort(key=lambda department: (-department.revenue_cents, department.name))
     sums = {
         field_name: sum(getattr(department, field_name) for department in departments)
         for field_name in DepartmentFigures.model_fields

@@ -41,6 +41,7 @@ export function MonthStepper({ month, onChange }: MonthStepperProps): ReactEleme
   const isWide = useIsWide();
   const options = useMonthOptions();
   const label = useFormatter().formatMonth(month);
+  const isCurrent = useCurrentMonth() === month;
   const [isPicking, setIsPicking] = useState(false);
 
   function pickMonth(pickedMonth: string): void {
@@ -65,6 +66,11 @@ export function MonthStepper({ month, onChange }: MonthStepperProps): ReactEleme
         <Text variant="heading" align="center">
           {label}
         </Text>
+        {isCurrent && (
+          <Text variant="small" align="center">
+            {t('costs.monthSoFar')}
+          </Text>
+        )}
       </Touchable>
       <IconButton
         icon="chevron-right"

@@ -70,14 +70,18 @@ function buildRow(
   });
 }
 
-function buildTable({ columns, rows }: BlockOf<'table'>, widthMm: number): Fragment[] {
+function buildTable({ columns, rows, isUnbroken }: BlockOf<'table'>, widthMm: number): Fragment[] {
   const titles = columns.map((column) => ({ text: column.title, isStrong: true }));
   const headers = buildRow(titles, columns, widthMm, 'head');
   return [
     ...headers.map((header) => ({ ...header, keepsWithNext: true })),
     ...rows
       .flatMap((cells) => buildRow(cells, columns, widthMm))
-      .map((row) => ({ ...row, header: headers[0] })),
+      .map((row, index, { length }) => ({
+        ...row,
+        header: headers[0],
+        keepsWithNext: isUnbroken && index < length - 1,
+      })),
   ];
 }
 

@@ -27,7 +27,13 @@ export type ReportBlock =
   | { kind: 'paragraph'; text: string }
   | { kind: 'notice'; tone: Tone; title: string; lines: string[] }
   | { kind: 'facts'; facts: { label: string; value: ReportCell }[] }
-  | { kind: 'table'; columns: ReportColumn[]; rows: ReportCell[][] }
+  | {
+      kind: 'table';
+      columns: ReportColumn[];
+      rows: ReportCell[][];
+      /** Keeps all rows on one page, so the table must be shorter than a page. */
+      isUnbroken?: boolean;
+    }
   | { kind: 'images'; size: 'signature' | 'photo'; images: ReportImage[] };
 
 /** What every page shows around the content. All of it is plain text. */

@@ -74,7 +74,9 @@ function ReviewForm({
   const formatter = useFormatter();
   const { createUuid } = useDevice();
   // The rows and their clientIds stay as they are, so a retry repeats the same request.
-  const [sources] = useState(() => [...initialSources].reverse());
+  const [sources] = useState(() =>
+    [...initialSources].sort((first, second) => second.amountCents - first.amountCents),
+  );
   const [defaultValues] = useState<CopiesForm>(() => ({
     copies: sources.map(({ id, amountCents, note }) => ({
       isIncluded: true,

@@ -24,7 +24,7 @@ import { spacing } from '@/theme/tokens';
 import { useIsWide } from '@/theme/useTheme';
 
 import { MonthStepper } from '../MonthStepper';
-import { AddCostButton } from './AddCostButton';
+import { AddCostButton, AddCostDialog } from './AddCost';
 import { CATEGORY_ICONS } from './categories';
 import { ReversalDialog } from './ReversalDialog';
 
@@ -35,10 +35,11 @@ export function CostEntriesScreen({ route }: ScreenProps<'CostEntries'>): ReactE
   const isWide = useIsWide();
   const [month, setMonth] = useState(route.params.month);
   const [entryToReverse, setEntryToReverse] = useState<CostEntryRead | null>(null);
+  const [isAdding, setIsAdding] = useState(false);
   const query = useCostEntries(month);
   const report = useCostReport(month).data;
   const stepper = <MonthStepper month={month} onChange={setMonth} />;
-  const addButton = <AddCostButton month={month} onSaved={setMonth} isLarge={!isWide} />;
+  const addButton = <AddCostButton onPress={() => setIsAdding(true)} />;
   const copyProps = {
     icon: 'content-copy',
     label: t('costs.copyLastMonth'),
@@ -65,6 +66,7 @@ export function CostEntriesScreen({ route }: ScreenProps<'CostEntries'>): ReactE
         header={
           <CardHeader
             title={t('costs.totalCost')}
+            subtitle={isWide && t('costs.reversal.hint')}
             action={
               report && (
                 <Text variant="heading" style={styles.total}>
@@ -96,6 +98,9 @@ export function CostEntriesScreen({ route }: ScreenProps<'CostEntries'>): ReactE
       />
       {entryToReverse && (
         <ReversalDialog entry={entryToReverse} onClose={() => setEntryToReverse(null)} />
+      )}
+      {isAdding && (
+        <AddCostDialog month={month} onSaved={setMonth} onClose={() => setIsAdding(false)} />
       )}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,16 +16,20 @@ import { useDepartmentName } from '@/state/workingSet';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
-import { RateDialog, type RateTarget } from './RateDialog';
+import type { RateTarget } from './RateDialog';
+
+interface RateDetailsProps {
+  template: TemplateRates;
+  onEdit(target: RateTarget): void;
+}
 
 /** One template's rates and their history. It fills a padded card. */
-export function RateDetails({ template }: { template: TemplateRates }): ReactElement {
+export function RateDetails({ template, onEdit }: RateDetailsProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const formatter = useFormatter();
   const getDepartmentName = useDepartmentName();
   const changes = useRateChanges(template.templateId);
-  const [target, setTarget] = useState<RateTarget | null>(null);
   const renderRate = (title: string, rateCents: number, rowTarget: RateTarget) => (
     <ListRow
       key={rowTarget.kind === 'client' ? rowTarget.departmentId : rowTarget.kind}
@@ -36,7 +40,7 @@ export function RateDetails({ template }: { template: TemplateRates }): ReactEle
           <Icon name="pencil-outline" size={20} />
         </>
       }
-      onPress={() => setTarget(rowTarget)}
+      onPress={() => onEdit(rowTarget)}
     />
   );
   return (
@@ -56,7 +60,7 @@ export function RateDetails({ template }: { template: TemplateRates }): ReactEle
       <Button
         icon="plus"
         label={t('costs.rates.addClient')}
-        onPress={() => setTarget({ kind: 'newClient' })}
+        onPress={() => onEdit({ kind: 'newClient' })}
       />
       <Text variant="overline" style={styles.historyTitle}>
         {t('costs.rates.history')}
@@ -67,7 +71,6 @@ export function RateDetails({ template }: { template: TemplateRates }): ReactEle
       {changes.hasMore && (
         <Button variant="link" label={t('costs.rates.showOlder')} onPress={changes.loadMore} />
       )}
-      {target && <RateDialog template={template} target={target} onClose={() => setTarget(null)} />}
     </>
   );
 }

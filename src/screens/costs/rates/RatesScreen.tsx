@@ -21,6 +21,7 @@ import { useFormatter } from '@/state/formatter';
 import { useIsWide } from '@/theme/useTheme';
 
 import { RateDetails } from './RateDetails';
+import { RateDialog, type RateTarget } from './RateDialog';
 
 export function RatesScreen({ route }: ScreenProps<'Rates'>): ReactElement {
   const { t, i18n } = useTranslation();
@@ -30,6 +31,7 @@ export function RatesScreen({ route }: ScreenProps<'Rates'>): ReactElement {
   const query = useServiceRates();
   const [searchText, setSearchText] = useState('');
   const [selectedId, setSelectedId] = useState(route.params?.templateId);
+  const [target, setTarget] = useState<RateTarget | null>(null);
   const templates = useMemo(
     () =>
       sortByName(query.data ?? [], i18n.language).sort(
@@ -38,7 +40,7 @@ export function RatesScreen({ route }: ScreenProps<'Rates'>): ReactElement {
     [query.data, i18n.language],
   );
   const selected = templates.find(({ templateId }) => templateId === selectedId) ?? templates[0];
-  const details = selected && <RateDetails key={selected.templateId} template={selected} />;
+  const details = selected && <RateDetails template={selected} onEdit={setTarget} />;
 
   // A phone has no second pane, so it shows one template as a screen of its own.
   function openTemplate(templateId: string): void {
@@ -113,6 +115,9 @@ export function RatesScreen({ route }: ScreenProps<'Rates'>): ReactElement {
           empty={renderEmptyState()}
           form={isWide && details}
         />
+      )}
+      {selected && target && (
+        <RateDialog template={selected} target={target} onClose={() => setTarget(null)} />
       )}
     </Screen>
   );

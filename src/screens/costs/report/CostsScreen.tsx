@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Banner } from '@/components/feedback/Banner';
 import { CachedNotice, QueryPlaceholder } from '@/components/feedback/QueryState';
 import { HeaderAction } from '@/components/layout/HeaderAction';
 import { PageLayout } from '@/components/layout/PageLayout';
 import { Screen } from '@/components/layout/Screen';
-import { Row } from '@/components/layout/Stack';
+import { Row, Stack } from '@/components/layout/Stack';
 import type { ScreenProps } from '@/config/routes';
 import type { CostReport } from '@/generated/api';
 import { useCostReport, useCurrentMonth } from '@/state/costs';
@@ -16,18 +16,20 @@ import { useFormatter } from '@/state/formatter';
 import { sizes } from '@/theme/tokens';
 import { useIsWide } from '@/theme/useTheme';
 
-import { AddCostButton } from '../entries/AddCostButton';
+import { AddCostButton, AddCostDialog } from '../entries/AddCost';
 import { ExportActions } from '../ExportActions';
 import { MonthStepper } from '../MonthStepper';
 import { CategoriesCard } from './CategoriesCard';
 import { DepartmentsCard } from './DepartmentsCard';
-import { countZeroRates } from './figures';
+import { countZeroRates, listDepartments } from './figures';
 import { KeyFigures } from './KeyFigures';
 import { buildReportDocument } from './reportDocument';
 import { TrendCard } from './TrendCard';
 
 /** Below this window width, the department table needs the whole page. */
 const MIN_TWO_COLUMN_WIDTH = 1200;
+/** A table with this many departments leaves room for the chart beside it. */
+const LONG_TABLE_ROW_COUNT = 7;
 
 export function CostsScreen({ route }: ScreenProps<'Costs'>): ReactElement {
   const { t } = useTranslation();
@@ -36,10 +38,11 @@ export function CostsScreen({ route }: ScreenProps<'Costs'>): ReactElement {
   const isWide = useIsWide();
   const currentMonth = useCurrentMonth();
   const [month, setMonth] = useState(route.params?.month ?? currentMonth);
+  const [isAdding, setIsAdding] = useState(false);
   const query = useCostReport(month);
   const report = query.data;
   const stepper = <MonthStepper month={month} onChange={setMonth} />;
-  const addButton = <AddCostButton month={month} onSaved={setMonth} isLarge={!isWide} />;
+  const addButton = <AddCostButton onPress={() => setIsAdding(true)} />;
   const exportActions = (
     <ExportActions
       buildDocument={report && (() => buildReportDocument(report, formatter))}
@@ -75,6 +78,9 @@ export function CostsScreen({ route }: ScreenProps<'Costs'>): ReactElement {
         <CachedNotice query={query} />
         {report ? <ReportCards report={report} /> : <QueryPlaceholder query={query} />}
       </PageLayout>
+      {isAdding && (
+        <AddCostDialog month={month} onSaved={setMonth} onClose={() => setIsAdding(false)} />
+      )}
     </Screen>
   );
 }
@@ -86,6 +92,9 @@ function ReportCards({ report }: { report: CostReport }): ReactElement {
   const zeroRateCount = countZeroRates(report);
   const departmentsCard = <DepartmentsCard report={report} />;
   const categoriesCard = <CategoriesCard report={report} />;
+  const trendCard = <TrendCard trend={report.trend} />;
+  const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+  const isTrendBeside = hasTwoColumns && listDepartments(report).length >= LONG_TABLE_ROW_COUNT;
   return (
     <>
       <KeyFigures report={report} />
@@ -97,10 +106,13 @@ function ReportCards({ report }: { report: CostReport }): ReactElement {
           action={{ label: t('costs.setRates'), onPress: () => navigation.navigate('Rates') }}
         />
       )}
-      {width / fontScale >= MIN_TWO_COLUMN_WIDTH ? (
+      {hasTwoColumns ? (
         <Row gap="lg" align="stretch">
-          <View style={styles.mainColumn}>{departmentsCard}</View>
-          <View style={styles.sideColumn}>{categoriesCard}</View>
+          <Stack isFlexible>{departmentsCard}</Stack>
+          <Stack style={styles.sideColumn}>
+            {categoriesCard}
+            {isTrendBeside && trendCard}
+          </Stack>
         </Row>
       ) : (
         <>
@@ -108,13 +120,12 @@ function ReportCards({ report }: { report: CostReport }): ReactElement {
           {categoriesCard}
         </>
       )}
-      <TrendCard trend={report.trend} />
+      {!isTrendBeside && trendCard}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   toolbar: { justifyContent: 'space-between' },
-  mainColumn: { flex: 1 },
   sideColumn: { width: sizes.sidePane },
 });

@@ -68,7 +68,14 @@ export function DepartmentRow(props: DepartmentRowProps): ReactElement {
       {amounts.map(({ label, cents, isMuted, tone }, index) => {
         const align = width || index === amounts.length - 1 ? 'right' : undefined;
         return (
-          <View key={label} style={width ? { minWidth: width } : styles.stackedAmount}>
+          <View
+            key={label}
+            style={
+              width
+                ? { minWidth: width, paddingLeft: spacing.sm }
+                : [styles.stackedAmount, align && styles.lastAmount]
+            }
+          >
             {!width && (
               <Text variant="small" align={align} style={styles.amountLabel}>
                 {label}
@@ -147,6 +154,7 @@ const styles = StyleSheet.create({
   chevron: { width: CHEVRON_SIZE },
   amounts: { justifyContent: 'space-between' },
   stacked: { paddingRight: spacing.sm },
-  stackedAmount: { flexGrow: 1, minWidth: '30%' },
+  stackedAmount: { minWidth: '32%' },
+  lastAmount: { flexGrow: 1 },
   amountLabel: { fontSize: 12 },
 });

@@ -77,7 +77,7 @@ function buildDepartmentBlocks(report: CostReport, formatter: Formatter): Report
       rows: [
         ...groups.flatMap(({ title, departments, subtotal }) => [
           ...departments.map((department) => buildRow(department.name, department)),
-          emphasizeRow(buildRow(title, subtotal)),
+          emphasizeRow(buildRow(t('costs.subtotal', { group: title }), subtotal)),
         ]),
         emphasizeRow(buildRow(t('costs.total'), getTotalFigures(report))),
       ],
@@ -101,7 +101,7 @@ function buildCategoryBlocks(
   ]);
   const totalRow = emphasizeRow([t('costs.total'), '', formatter.formatMoney(current.costCents)]);
   const columns = buildColumns(t('costs.categoryLabel'), 4, [t('costs.share'), t('costs.amount')]);
-  return [heading, { kind: 'table', columns, rows: [...rows, totalRow] }];
+  return [heading, { kind: 'table', columns, rows: [...rows, totalRow], isUnbroken: true }];
 }
 
 function buildTrendBlocks({ trend }: CostReport, formatter: Formatter): ReportBlock[] {
@@ -125,7 +125,7 @@ function buildTrendBlocks({ trend }: CostReport, formatter: Formatter): ReportBl
   ];
   return [
     { kind: 'heading', text: t('costs.trend') },
-    { kind: 'table', columns: buildColumns(t('costs.month'), 1.1, titles), rows },
+    { kind: 'table', columns: buildColumns(t('costs.month'), 1.1, titles), rows, isUnbroken: true },
   ];
 }
 

@@ -113,7 +113,7 @@ function DispatchRow({
       action={
         <HeaderAction
           variant="link"
-          icon="draw"
+          icon="file-sign"
           label={t('costs.statement.receipt')}
           onPress={onOpenReceipt}
         />

@@ -13,44 +13,36 @@ import { useCostMutation } from '@/state/costs';
 import { useFormatter } from '@/state/formatter';
 import { useIsReadOnly } from '@/state/syncStatus';
 import { showToast } from '@/state/toast';
+import { useIsWide } from '@/theme/useTheme';
 
 import { AmountField } from '../AmountField';
 import { useMonthOptions } from '../MonthStepper';
 import { CATEGORIES, CATEGORY_ICONS } from './categories';
 import { entrySchema } from './schemas';
 
-interface AddCostProps {
-  /** The month that the form starts with. */
-  month: string;
-  onSaved(month: string): void;
-}
-
-export function AddCostButton({
-  isLarge,
-  ...props
-}: AddCostProps & { isLarge: boolean }): ReactElement {
+export function AddCostButton({ onPress }: { onPress(): void }): ReactElement {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <Button
-        variant="primary"
-        icon="plus"
-        label={t('costs.addCost')}
-        isLarge={isLarge}
-        isDisabled={useIsReadOnly()}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <AddCostDialog {...props} onClose={() => setIsOpen(false)} />}
-    </>
+    <Button
+      variant="primary"
+      icon="plus"
+      label={t('costs.addCost')}
+      isLarge={!useIsWide()}
+      isDisabled={useIsReadOnly()}
+      onPress={onPress}
+    />
   );
 }
 
-function AddCostDialog({
-  month,
-  onSaved,
-  onClose,
-}: AddCostProps & { onClose(): void }): ReactElement {
+interface AddCostDialogProps {
+  /** The month that the form starts with. */
+  month: string;
+  onSaved(month: string): void;
+  onClose(): void;
+}
+
+/** Mount it outside the page's layout, which a rotation replaces. */
+export function AddCostDialog({ month, onSaved, onClose }: AddCostDialogProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const [clientId] = useState(useDevice().createUuid);
