@@ -1,9 +1,4 @@
-import type {
-  InspectionDetail,
-  MachineTestRead,
-  MaintenanceTaskRead,
-  TracedLoad,
-} from '@/generated/api';
+import type { InspectionDetail, MaintenanceTaskRead, TracedLoad } from '@/generated/api';
 
 import { useApi } from './mutations';
 import { type PagedQuery, usePagedQuery } from './pagedQuery';
@@ -34,16 +29,7 @@ export function useMaintenanceTasks(equipmentId: string): PagedQuery<Maintenance
   );
 }
 
-export function useMachineTests(equipmentId: string): PagedQuery<MachineTestRead> {
-  const api = useApi();
-  return usePagedQuery(
-    ['equipment', equipmentId, 'tests'],
-    (cursor) => api.get('/equipment/{equipment_id}/tests', buildRequest(equipmentId, cursor)),
-    META,
-  );
-}
-
-export function useRecentLoads(equipmentId: string): PagedQuery<TracedLoad> {
+export function useLatestLoads(equipmentId: string): PagedQuery<TracedLoad> {
   const api = useApi();
   return usePagedQuery(
     ['equipment', equipmentId, 'loads'],

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/controls/Chip';
-import { IconTile } from '@/components/controls/Icon';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { CachedNotice, QueryPlaceholder } from '@/components/feedback/QueryState';
 import { HeaderAction } from '@/components/layout/HeaderAction';
@@ -94,7 +93,6 @@ function GatewayRow({ gateway, rooms, onPress }: GatewayRowProps): ReactElement 
 
   return (
     <ListRow
-      leading={<IconTile icon="access-point" tone={revokedAt ? 'neutral' : 'indigo'} size={40} />}
       title={name}
       subtitle={joinDetails(
         ...rooms.map((room) => room.name),

@@ -20,7 +20,6 @@ import {
 import { sortByName } from '@/domain/search';
 import type { EquipmentRead } from '@/generated/api';
 import { usePermission } from '@/security/useSession';
-import { useFormatter } from '@/state/formatter';
 import { useCurrentTime, useToday } from '@/state/time';
 import { useCollection } from '@/state/workingSet';
 import { useIsWide } from '@/theme/useTheme';
@@ -100,20 +99,18 @@ function EquipmentRow({ equipment, ...props }: EquipmentRowProps): ReactElement 
 /** Why the machine is stopped, or else what it needs next. */
 function StatusLine({ equipment }: { equipment: EquipmentRead }): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const now = useCurrentTime();
   const today = useToday();
   const getReasonText = useReasonText();
   const { reason } = getEquipmentState(equipment, today);
-  const dueDate = equipment.maintenanceDueDate;
+  const daysLeft = countDays(today, equipment.maintenanceDueDate);
   if (reason) return <>{getReasonText(equipment, reason)}</>;
   const reminders = [
-    isMaintenanceNear(equipment, today) &&
-      t('equipment.maintenance.near', { count: countDays(today, dueDate) }),
+    isMaintenanceNear(equipment, today) && t('equipment.maintenance.near', { count: daysLeft }),
     needsBiologicalTest(equipment, now) && t('equipment.tests.reminder'),
   ].filter(Boolean);
   if (reminders.length === 0) {
-    return <>{t('equipment.maintenance.next', { date: formatter.formatDate(dueDate) })}</>;
+    return <>{t('equipment.maintenance.next', { count: daysLeft })}</>;
   }
   return (
     <Text variant="small" tone="amber">

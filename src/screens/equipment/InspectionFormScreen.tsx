@@ -19,10 +19,10 @@ import { Screen } from '@/components/layout/Screen';
 import { Row } from '@/components/layout/Stack';
 import { AttachmentField } from '@/components/media/AttachmentField';
 import type { ScreenProps } from '@/config/routes';
-import { useDevice } from '@/device/DeviceContext';
 import type { ChecklistResult, InspectionInput } from '@/generated/api';
 import { INSPECTION_CHECKLISTS } from '@/generated/rules';
 import type { Attachment } from '@/lib/sync/entries';
+import { useSendWithClientId } from '@/state/clientIds';
 import { useRecorder, useServerMutation } from '@/state/mutations';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
@@ -35,7 +35,7 @@ export function InspectionFormScreen({ route }: ScreenProps<'InspectionForm'>): 
   const { colors } = useTheme();
   const navigation = useNavigation();
   const recorder = useRecorder();
-  const [clientId] = useState(useDevice().createUuid);
+  const sendWithClientId = useSendWithClientId();
   const [attachments, setAttachments] = useState<Attachment[]>([]);
   const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(inspectionSchema),
@@ -47,11 +47,13 @@ export function InspectionFormScreen({ route }: ScreenProps<'InspectionForm'>): 
   const lines = useWatch({ control, name: 'checklist' });
   const answeredCount = lines.filter(({ result }) => result).length;
   const hasFailure = lines.some(({ result }) => result === 'fail');
-  const save = useServerMutation(async (body: InspectionInput, api) => {
-    const path = { equipment_id: equipment.id };
-    await api.post('/equipment/{equipment_id}/inspections', { path, body });
-    await recorder.recordMedia({ ownerType: 'inspection', ownerId: clientId }, attachments);
-  });
+  const save = useServerMutation((values: Omit<InspectionInput, 'clientId'>, api) =>
+    sendWithClientId(values, async (body) => {
+      const path = { equipment_id: equipment.id };
+      await api.post('/equipment/{equipment_id}/inspections', { path, body });
+      await recorder.recordMedia({ ownerType: 'inspection', ownerId: body.clientId }, attachments);
+    }),
+  );
   useSaveEffect(save, t('equipment.inspection.saved'), navigation.goBack);
 
   const options: Option<ChecklistResult>[] = [
@@ -101,7 +103,7 @@ export function InspectionFormScreen({ route }: ScreenProps<'InspectionForm'>): 
                 hasFailure ? 'equipment.inspection.saveFailed' : 'equipment.inspection.save',
               )}
               mutation={save}
-              onPress={handleSubmit((values) => save.mutate({ ...values, clientId }))}
+              onPress={handleSubmit((values) => save.mutate(values))}
             />
           </>
         }

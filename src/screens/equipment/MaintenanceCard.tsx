@@ -9,11 +9,11 @@ import { FormDateField, FormNoteField } from '@/components/forms/FormFields';
 import { useSaveEffect } from '@/components/forms/useSaveEffect';
 import { Dialog } from '@/components/layout/Dialog';
 import { ListRow } from '@/components/layout/ListRow';
-import { useDevice } from '@/device/DeviceContext';
 import { countDays, isMaintenanceNear } from '@/domain/equipment';
 import { joinDetails } from '@/domain/formatter';
 import type { EquipmentRead, MaintenanceInput, MaintenanceTaskRead } from '@/generated/api';
 import { usePermission } from '@/security/useSession';
+import { useSendWithClientId } from '@/state/clientIds';
 import { useMaintenanceTasks } from '@/state/equipment';
 import { useFormatter } from '@/state/formatter';
 import { useServerMutation } from '@/state/mutations';
@@ -95,16 +95,18 @@ function CompletedTaskRow({ task }: { task: MaintenanceTaskRead }): ReactElement
 function MaintenanceDialog({ equipment, onClose }: EquipmentDialogProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const [clientId] = useState(useDevice().createUuid);
+  const sendWithClientId = useSendWithClientId();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(buildMaintenanceSchema(today, equipment.lastMaintAt)),
     defaultValues: { doneAt: today, notes: '' },
   });
-  const save = useServerMutation((body: MaintenanceInput, api) =>
-    api.post('/equipment/{equipment_id}/maintenance-tasks', {
-      path: { equipment_id: equipment.id },
-      body,
-    }),
+  const save = useServerMutation((values: Omit<MaintenanceInput, 'clientId'>, api) =>
+    sendWithClientId(values, (body) =>
+      api.post('/equipment/{equipment_id}/maintenance-tasks', {
+        path: { equipment_id: equipment.id },
+        body,
+      }),
+    ),
   );
   useSaveEffect(save, t('equipment.maintenance.saved'), onClose);
   return (
@@ -116,7 +118,7 @@ function MaintenanceDialog({ equipment, onClose }: EquipmentDialogProps): ReactE
         <MainAction
           label={t('equipment.maintenance.save')}
           mutation={save}
-          onPress={handleSubmit((values) => save.mutate({ ...values, clientId }))}
+          onPress={handleSubmit((values) => save.mutate(values))}
         />
       }
     >
