@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { captureScreen, switchToChinese } from './capture';
 import {
   chooseOption,
   findButton,
@@ -9,8 +10,8 @@ import {
   submitSignIn,
 } from '../e2e/support/actions';
 import { test } from '../e2e/support/fixtures';
-import { addRefusedDispatch, sendRefusedEvent } from '../e2e/support/refusals';
-import { captureScreen, switchToChinese } from './capture';
+import { dispatchPacks, openSyncScreen, restartWithoutServer } from '../e2e/support/offline';
+import { addRefusedDispatch, recallPacks, sendRefusedEvent } from '../e2e/support/refusals';
 
 const LONG_NAME = 'Posterior spinal fusion set with pedicle screws and rod benders, tray 2 of 3';
 
@@ -106,4 +107,29 @@ test('a first sync that is interrupted', async ({ page, center }) => {
   await submitSignIn(page, center.admin.email);
   await findButton(page, 'Retry').waitFor();
   await captureScreen(page, 'sync-first');
+});
+
+test('pending records offline, and their refusals after reconnecting', async ({ page, center }) => {
+  const packs = await center.addSterilePacks(3);
+  await signIn(page, await center.addUser('dispatch', 'Wang Lei'));
+  await page.context().setOffline(true);
+  await dispatchPacks(page, packs);
+  await openSyncScreen(page);
+  await captureScreen(page, 'sync-pending', ['tablet', 'phone', 'portrait', 'phone-dark']);
+
+  await page.route(/\/(events|media)$/, (route) => route.abort());
+  await page.context().setOffline(false);
+  await restartWithoutServer(page);
+  await openSyncScreen(page);
+  await captureScreen(page, 'sync-read-only');
+
+  await recallPacks(center, packs.slice(0, 1));
+  await page.unrouteAll();
+  await page.route('**/media', async (route) => {
+    const json = { code: 'media_type_unsupported', detail: 'Unsupported type', field: null };
+    await route.fulfill({ response: await route.fetch(), status: 422, json });
+  });
+  await findButton(page, 'Sync now').click();
+  await chooseOption(page, 'Show', 'Needs review (2)');
+  await captureScreen(page, 'sync-review-device');
 });

@@ -3,7 +3,7 @@ import { io } from 'socket.io-client';
 
 import { network } from '@/device/native/network';
 
-import { POLL_INTERVAL_MS, subscribeToLiveUpdates } from './liveUpdates';
+import { IDLE_SYNC_INTERVAL_MS, POLL_INTERVAL_MS, subscribeToLiveUpdates } from './liveUpdates';
 import {
   buildDispatch,
   SERVER_URL,
@@ -67,6 +67,15 @@ test.each([
   await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
 
   expect(device.getPack(barcode).status).toBe(status);
+});
+
+test('a device that gets no message still renews its last contact', async () => {
+  const { device } = await startLiveDevice({ isSocketConnected: true });
+  const { lastContactTime } = device.engine.clock;
+
+  await jest.advanceTimersByTimeAsync(IDLE_SYNC_INTERVAL_MS);
+
+  expect(device.engine.clock.lastContactTime).toBe(lastContactTime + IDLE_SYNC_INTERVAL_MS);
 });
 
 test('a socket that the server closed connects again', async () => {

@@ -4,6 +4,8 @@ import { io } from 'socket.io-client';
 import type { NetworkService, Unsubscribe } from '@/device/types';
 
 export const POLL_INTERVAL_MS = 60_000;
+/** On a quiet day, this keeps the clock offset and the time of the last contact current. */
+export const IDLE_SYNC_INTERVAL_MS = 5 * 60_000;
 
 interface LiveUpdateOptions {
   serverUrl: string;
@@ -34,6 +36,7 @@ export function subscribeToLiveUpdates(options: LiveUpdateOptions): Unsubscribe 
     socket.connect();
     onHint();
   }, POLL_INTERVAL_MS);
+  const idleTimer = setInterval(onHint, IDLE_SYNC_INTERVAL_MS);
   const unsubscribeFromNetwork = network.subscribeToChanges(`${serverUrl}/health`, onHint);
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     if (state === 'active') onHint();
@@ -41,6 +44,7 @@ export function subscribeToLiveUpdates(options: LiveUpdateOptions): Unsubscribe 
 
   return () => {
     clearInterval(pollTimer);
+    clearInterval(idleTimer);
     socket.off().offAny().disconnect();
     unsubscribeFromNetwork();
     appStateSubscription.remove();

@@ -22,4 +22,11 @@ export const test = baseTest.extend({
     await provide(page);
     if (errors.length > 0) throw errors[0];
   },
+
+  /** Another device, with its own storage and network. */
+  secondPage: async ({ browser }, provide) => {
+    const context = await browser.newContext();
+    await provide(await context.newPage());
+    await context.close();
+  },
 });
