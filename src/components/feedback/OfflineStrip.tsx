@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,6 +18,7 @@ export function OfflineStrip(): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const isOnSyncScreen = useRoute().name === 'Sync';
   const formatter = useFormatter();
   const now = useCurrentTime();
   const { isOffline, isReadOnly, pendingCount, lastContactTime } = useSyncSummary();
@@ -25,6 +26,7 @@ export function OfflineStrip(): ReactElement | null {
   const time = formatter.formatRecentTime(lastContactTime ?? now, now);
   return (
     <Touchable
+      disabled={isOnSyncScreen}
       onPress={() => navigation.navigate('Sync')}
       style={[styles.strip, { backgroundColor: colors.strip }]}
     >
@@ -36,7 +38,7 @@ export function OfflineStrip(): ReactElement | null {
           isReadOnly && t('common.connection.readOnly'),
         )}
       </Text>
-      <Icon name="chevron-right" size={20} color="onStrip" />
+      {!isOnSyncScreen && <Icon name="chevron-right" size={20} color="onStrip" />}
     </Touchable>
   );
 }

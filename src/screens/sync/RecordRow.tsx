@@ -37,14 +37,16 @@ export function RecordRow({ record, isSelected, onPress }: RecordRowProps): Reac
   const isWide = useIsWide();
   const time = useFormatter().formatRecentTime(record.at, useCurrentTime());
   const barcode = getScannedBarcode(record);
-  const details = joinDetails(record.deptName, record.authorName, time);
+  const authorship = joinDetails(record.authorName, time);
   return (
     <ListRow
       leading={<IconTile {...KIND_APPEARANCES[record.kind]} size={40} />}
       title={describeRecord(record, t)}
       subtitle={
         <>
-          {barcode ? <BarcodeLine barcode={barcode} details={details} /> : details}
+          {barcode && <BarcodeLine barcode={barcode} details={record.deptName ?? undefined} />}
+          {barcode && (isWide ? ' · ' : '\n')}
+          {authorship}
           <OutcomeLine record={record} />
         </>
       }
