@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from dev.demo.hospital import HISTORY_DAYS, HOSPITAL_NAME, Hospital, Ward
 from dev.demo.reference_data import Catalog, DemoSet, Logins
+from traymark.accounts.audit import audit_creation
 from traymark.accounts.devices import allocate_device_number, record_device_sign_in
 from traymark.accounts.models import Center, User
 from traymark.accounts.permissions import Role
@@ -56,6 +57,10 @@ def set_up_hospital(session: Session, logins: Logins, catalog: Catalog, now: dat
         add_catalog(hospital, write, catalog)
         for user in hospital.staff:
             record_device_sign_in(session, user, hospital.device_id)
+        for template in hospital.templates.values():
+            audit_creation(session, admin, template, template.name)
+        for user in hospital.staff[1:]:
+            audit_creation(session, admin, user, user.display_name)
     return hospital
 
 

@@ -4,11 +4,10 @@ export const en = {
   subtitle: 'People, sets and settings',
   saved: '{{name}} saved',
   inactive: 'Inactive',
-  activeHint: 'Switch off to take it out of use. History keeps it.',
-  group: {
-    processing: 'Processing and billing',
-    center: 'This center',
-  },
+  activeHint: 'Untick to take it out of use. History keeps it.',
+  settingsAndTools: 'Settings and tools',
+  recentActivity: 'Recent activity',
+  noActivity: 'Changes, recalls and patient searches appear here',
   page: {
     Users: 'People',
     Departments: 'Departments',
@@ -157,7 +156,7 @@ export const en = {
     invite: 'Create invitation',
     save: 'Save person',
     invited: 'Invited',
-    activeHint: 'Switch off to end their access at once. Their records stay.',
+    activeHint: 'Untick to end their access at once. Their records stay.',
     resetPassword: 'Reset password',
     inviteAgain: 'Invite again',
     codeTitle: 'One-time code for {{name}}',
@@ -298,10 +297,9 @@ export const zh: Translation<typeof en> = {
   saved: '已保存：{{name}}',
   inactive: '已停用',
   activeHint: '取消勾选即停用，历史记录不受影响。',
-  group: {
-    processing: '处理与计费',
-    center: '本中心',
-  },
+  settingsAndTools: '设置与工具',
+  recentActivity: '最近动态',
+  noActivity: '变更、召回和患者查询将显示在这里',
   page: {
     Users: '人员',
     Departments: '科室',

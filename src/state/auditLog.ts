@@ -7,7 +7,9 @@ export type AuditQuery = NonNullable<paths['/audit-entries']['get']['parameters'
 
 export function useAuditEntries(filters: AuditQuery): PagedQuery<AuditEntryRead> {
   const api = useApi();
-  return usePagedQuery(['auditEntries', filters], (cursor) =>
-    api.get('/audit-entries', { query: { ...filters, cursor } }),
+  return usePagedQuery(
+    ['auditEntries', filters],
+    (cursor) => api.get('/audit-entries', { query: { ...filters, cursor } }),
+    { isLive: true },
   );
 }

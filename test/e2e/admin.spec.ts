@@ -20,6 +20,15 @@ async function openTemplate(page, center) {
   await findButton(page, /^Suture set/).click();
 }
 
+async function scrollUntilRendered(page, locator, distance) {
+  await findText(page, 'In the order of counting').hover();
+  await page.mouse.move(300, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, distance);
+    await expect(locator).toBeAttached({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+}
+
 test('acceptance 1: a new template appears in Pack with its items in order', async ({
   page,
   emptyCenter,
@@ -91,22 +100,53 @@ test('a duplicate needs its own code, and keeps the items', async ({ page, cente
   await expect(findText(page, 'COPY · 4 instruments · Cotton')).toBeVisible();
 });
 
-test('an edit by a second admin is overwritten only on request', async ({ page, center }) => {
-  const { department } = center;
-  await signIn(page, center.admin);
-  await openAdminPage(page, 'Departments');
-  await findButton(page, /^Emergency/).click();
-  await findField(page, 'Name').fill('My name');
-  await center.api.put(`/departments/${department.id}`, {
-    body: { ...department, name: 'Their name' },
+for (const [choice, expectedName] of [
+  ['Save mine over it', 'My name'],
+  ['Load their version', 'Their name'],
+]) {
+  test(`after a conflict, "${choice}" keeps "${expectedName}"`, async ({ page, center }) => {
+    const { department } = center;
+    await signIn(page, center.admin);
+    await openAdminPage(page, 'Departments');
+    await findButton(page, /^Emergency/).click();
+    await findField(page, 'Name').fill('My name');
+    await center.api.put(`/departments/${department.id}`, {
+      body: { ...department, name: 'Their name' },
+    });
+    await findButton(page, 'Save department').click();
+
+    await findButton(page, choice).click();
+
+    await expect(findText(page, 'Someone else changed this')).toBeHidden();
+    await expect(findButton(page, new RegExp(`^${expectedName}`))).toBeVisible();
+    await expect(page.locator('input[value="My name"]')).toBeHidden();
   });
+}
 
-  await findButton(page, 'Save department').click();
-  await expect(findText(page, 'Someone else changed this')).toBeVisible();
-  await expect(findButton(page, /^Their name/)).toBeVisible();
-  await findButton(page, 'Save mine over it').click();
+test('an error far down a template of 150 lines is brought into view', async ({ page, center }) => {
+  const items = Array.from({ length: 150 }, (_, index) => ({ name: `Clamp ${index}`, qty: 1 }));
+  await center.api.put(`/templates/${center.template.id}`, { body: { ...center.template, items } });
+  await openTemplate(page, center);
+  await scrollUntilRendered(page, findField(page, 'Quantity 140'), 600);
+  await findField(page, 'Quantity 140').fill('0');
+  await scrollUntilRendered(page, findField(page, 'Quantity 1'), -3000);
 
-  await expect(findButton(page, /^My name/)).toBeVisible();
+  await findButton(page, 'Save template').click();
+
+  await expect(findText(page, 'Enter a number from 1 to 999.')).toBeInViewport();
+});
+
+test('a layout photo is shown at Pack', async ({ page, center }) => {
+  await openTemplate(page, center);
+  await findButton(page, 'Photo').click();
+  await findButton(page, 'Take photo').click();
+  await findButton(page, 'Save template').click();
+  await expect(findText(page, 'Suture set saved')).toBeVisible();
+
+  await openSection(page, 'Pack');
+  await findButton(page, /^Suture set/).click();
+
+  await expect(findButton(page, 'Open Photo')).toBeVisible();
 });
 
 test('the audit log finds a change and shows its old and new values', async ({ page, center }) => {

@@ -1,5 +1,12 @@
 import { captureScreen, signInToDemo, switchToChinese } from './capture';
-import { findButton, findField, findText, openApp, openSection, signIn } from '../e2e/support/actions';
+import {
+  findButton,
+  findField,
+  findText,
+  openApp,
+  openSection,
+  signIn,
+} from '../e2e/support/actions';
 import { invitePerson, openAdminPage } from '../e2e/support/admin';
 import { test } from '../e2e/support/fixtures';
 
@@ -90,7 +97,9 @@ test('a conflict and its audit entry', async ({ page, center }) => {
   await findButton(page, 'Save mine over it').click();
   await findText(page, 'Suture set saved').waitFor();
   await openAdminPage(page, 'Audit log');
-  await findButton(page, /^Template changed/).first().click();
+  await findButton(page, /^Template changed/)
+    .first()
+    .click();
   await captureScreen(page, 'admin-audit-entry');
 });
 

@@ -14,12 +14,10 @@ import { Row, Stack } from '@/components/layout/Stack';
 import { useActiveRecords, useCollection } from '@/state/workingSet';
 import { spacing } from '@/theme/tokens';
 
+import { RecentActivity } from './audit/RecentActivity';
 import { ADMIN_ICONS, type AdminPage } from './icons';
 
-const PAGE_GROUPS = [
-  { name: 'processing', pages: ['Programs', 'Rates', 'Import'] },
-  { name: 'center', pages: ['CenterSettings', 'AuditLog'] },
-] as const;
+const LISTED_PAGES = ['Programs', 'Rates', 'Import', 'CenterSettings', 'AuditLog'] as const;
 
 export function AdminScreen(): ReactElement {
   const { t } = useTranslation();
@@ -39,21 +37,22 @@ export function AdminScreen(): ReactElement {
           </Row>
         </Row>
         <Row align="stretch" isWrapping>
-          {PAGE_GROUPS.map(({ name, pages }) => (
-            <Card key={name} isFlush style={styles.column}>
-              <CardHeader title={t(`admin.group.${name}`)} />
-              {pages.map((page) => (
-                <ListRow
-                  key={page}
-                  title={t(`admin.page.${page}`)}
-                  subtitle={t(`admin.pageHint.${page}`)}
-                  leading={<IconTile icon={ADMIN_ICONS[page]} tone="indigo" size={40} />}
-                  hasChevron
-                  onPress={() => navigation.navigate(page)}
-                />
-              ))}
-            </Card>
-          ))}
+          <Card isFlush style={styles.column}>
+            <CardHeader title={t('admin.settingsAndTools')} />
+            {LISTED_PAGES.map((page) => (
+              <ListRow
+                key={page}
+                title={t(`admin.page.${page}`)}
+                subtitle={t(`admin.pageHint.${page}`)}
+                leading={<IconTile icon={ADMIN_ICONS[page]} tone="indigo" size={40} />}
+                hasChevron
+                onPress={() => navigation.navigate(page)}
+              />
+            ))}
+          </Card>
+          <Card isFlush style={styles.column}>
+            <RecentActivity entryCount={LISTED_PAGES.length} />
+          </Card>
         </Row>
       </PageLayout>
     </Screen>

@@ -113,8 +113,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: spacing.xs,
   },
-  name: { flexGrow: 3, flexBasis: 200 },
-  details: { flexGrow: 1, flexBasis: 220 },
-  specification: { flex: 1 },
+  name: { flexGrow: 3, flexShrink: 1, flexBasis: 200 },
+  details: { flexGrow: 1, flexShrink: 1, minWidth: 0, flexBasis: 220 },
+  specification: { flex: 1, minWidth: 0 },
   quantity: { width: 88 },
 });

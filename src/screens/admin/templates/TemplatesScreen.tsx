@@ -9,6 +9,7 @@ import { HeaderAction } from '@/components/layout/HeaderAction';
 import { Screen } from '@/components/layout/Screen';
 import { joinDetails } from '@/domain/formatter';
 import { useCollection } from '@/state/workingSet';
+import { useIsWide } from '@/theme/useTheme';
 
 import { ADMIN_ICONS } from '../icons';
 import { RecordList } from '../records/RecordList';
@@ -16,6 +17,7 @@ import { RecordList } from '../records/RecordList';
 export function TemplatesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isWide = useIsWide();
   const templates = useCollection('templates');
   const revisions = useCollection('templateRevisions');
   const materials = useCollection('materials');
@@ -50,7 +52,7 @@ export function TemplatesScreen(): ReactElement {
             t('common.instrumentCount', {
               count: revisions.get(template.revisionId)?.instrumentCount ?? 0,
             }),
-            materials.get(template.packingMaterialId)?.name,
+            isWide && materials.get(template.packingMaterialId)?.name,
           ),
           leading: <IconTile icon={ADMIN_ICONS.Templates} tone="indigo" size={40} />,
           trailing: template.isImplant && <Chip tone="amber" label={t('terms.implant')} />,

@@ -6,9 +6,9 @@ import { CachedNotice, QueryPlaceholder } from '@/components/feedback/QueryState
 import { Initials } from '@/components/layout/AccountButton';
 import { HeaderAction } from '@/components/layout/HeaderAction';
 import { Screen } from '@/components/layout/Screen';
-import { joinDetails } from '@/domain/formatter';
 import type { UserInvitation } from '@/generated/api';
 import { useUsers } from '@/state/users';
+import { useIsWide } from '@/theme/useTheme';
 
 import { CodeDialog } from './CodeDialog';
 import { listStationNames } from './stations';
@@ -18,6 +18,7 @@ import { NEW_RECORD, useRecordSelection } from '../records/useRecordSelection';
 
 export function UsersScreen(): ReactElement {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const query = useUsers();
   const selection = useRecordSelection();
   const [invitation, setInvitation] = useState<UserInvitation | null>(null);
@@ -39,10 +40,10 @@ export function UsersScreen(): ReactElement {
         selection={selection}
         describeRecord={(user) => ({
           title: user.displayName,
-          subtitle: joinDetails(
+          subtitle: [
             [t(`terms.role.${user.role}`), ...listStationNames(user.extraStations)].join(' + '),
             user.email,
-          ),
+          ].join(isWide ? ' · ' : '\n'),
           leading: <Initials name={user.displayName} />,
           trailing: !user.hasPassword && (
             <Chip tone="amber" icon="email-outline" label={t('admin.users.invited')} />
