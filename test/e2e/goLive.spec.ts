@@ -45,7 +45,7 @@ test('a new center goes from an import and an invitation to its first label', as
   await waitUntilSynced(page);
   await openSection(page, 'Pack');
   await findButton(page, /^Dressing set/).click();
-  await tickChecklist(page);
+  await tickChecklist(page, [{ name: 'Kidney dish' }, { name: 'Dressing forceps' }]);
   await findButton(page, 'Pack and print label').click();
 
   const label = await waitForDocument(page);

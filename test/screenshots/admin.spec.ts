@@ -13,6 +13,7 @@ import { test } from '../e2e/support/fixtures';
 test('admin of a running center', async ({ page }) => {
   await signInToDemo(page);
   await openSection(page, 'Admin');
+  await findText(page, /^Recall ·/).waitFor();
   await captureScreen(page, 'admin-hub', ['tablet', 'phone', 'portrait']);
 
   await openAdminPage(page, 'People');
@@ -54,6 +55,9 @@ test('admin in Chinese', async ({ page }) => {
   await findButton(page, /^Caesarean/).click();
   await findField(page, '第 1 行器械名称').waitFor();
   await captureScreen(page, 'admin-template-zh', ['tablet']);
+  await page.setViewportSize({ width: 360, height: 640 });
+  await findButton(page, '添加器械').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'admin-template-lines-zh', ['small']);
 });
 
 test('admin of a new center', async ({ page, emptyCenter }) => {
@@ -101,6 +105,17 @@ test('a conflict and its audit entry', async ({ page, center }) => {
     .first()
     .click();
   await captureScreen(page, 'admin-audit-entry');
+});
+
+test('people while offline', async ({ page, center }) => {
+  await center.addUser('nurse', 'Alexandria Montgomery-Featherstonehaugh of the Night Shift');
+  await signIn(page, center.admin);
+  await openAdminPage(page, 'People');
+  await findButton(page, /^Alexandria/).click();
+  await page.context().setOffline(true);
+  await findButton(page, 'Save person').click();
+  await findText(page, 'Not saved').waitFor();
+  await captureScreen(page, 'admin-people-offline', ['tablet', 'small']);
 });
 
 test('one-time code and forgotten password', async ({ page }) => {
