@@ -80,7 +80,7 @@ test('a corrected patient is shown with the original', async ({ page, center }) 
 
   await findButton(page, /^Used.*P-1001/).click();
   await findButton(page, 'Correct this entry').click();
-  await chooseOption(page, 'What is wrong?', 'The patient');
+  await chooseOption(page, 'What is wrong?', /^The patient/);
   await findField(page, 'Correct record number').fill('P-2002');
   await findButton(page, 'Typing error').click();
   await findButton(page, 'Save the correction').click();
@@ -122,7 +122,9 @@ test('the report of 200 packs prints on the pages that it numbers', async ({
   await renderPdf(page, report, pdfPath);
   const pageCount = readFileSync(pdfPath, 'latin1').match(/\/Type \/Page\b/g).length;
   expect(report.html.includes(`Page ${pageCount} of ${pageCount}<`)).toBe(true);
-  expect(packs.filter(({ barcode }) => !report.html.includes(barcode.slice(-4)))).toEqual([]);
+  expect(
+    packs.filter(({ barcode }) => !report.html.includes(barcode.match(/.{4}/g).join(' '))),
+  ).toEqual([]);
 });
 
 test('the load log holds the loads that match the filters', async ({ page, center }) => {

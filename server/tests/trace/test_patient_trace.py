@@ -88,6 +88,16 @@ def test_result_names_the_department(center):
     assert item["use"]["deptName"] == center.department.name
 
 
+def test_refused_use_names_the_department_of_its_refused_dispatch(center):
+    pack = center.add_pack("recalled")
+    send_event(center, "dispatched", pack.barcode)
+    send_event(center, "used", pack.barcode)
+
+    [item] = search_patient(center.admin, "P-1001")["items"]
+
+    assert item["use"]["deptName"] == center.department.name
+
+
 def test_refused_use_is_included(center):
     pack = use_new_pack(center, "recalled")
 

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from traymark.core.errors import NotFoundError
 from traymark.equipment.models import Equipment
 from traymark.loads.models import Load, LoadPack, MachineTest
-from traymark.packs.models import Pack, PatientUse, RefusedEvent, Resolution
+from traymark.packs.models import Pack, PatientUse, RefusedEvent
 from traymark.packs.transitions import EventType
 from traymark.quality.models import QualityIssue
 from traymark.quality.schemas import IssueSummary
@@ -35,19 +35,21 @@ def check_use_exists(barcode: Expression) -> ColumnElement[bool]:
     return query.correlate_except(PatientUse).scalar_subquery().is_not(None)
 
 
-def select_location_name() -> ColumnElement[Any]:
+def select_location_name(dept_id: Expression, barcode: Expression) -> ColumnElement[Any]:
+    """Without `dept_id`, a refused dispatch that awaits its review says where the pack went."""
     refused_dept_id = (
         select(RefusedEvent.dept_id)
         .where(
-            RefusedEvent.pack_id == Pack.id,
+            RefusedEvent.center_id == CENTER_ID,
+            RefusedEvent.barcode == barcode,
             RefusedEvent.type == EventType.DISPATCHED,
-            RefusedEvent.resolution.is_distinct_from(Resolution.MISTAKE),
+            RefusedEvent.resolution.is_(None),
         )
         .order_by(RefusedEvent.at.desc())
         .limit(1)
         .correlate_except(RefusedEvent)
     )
-    return select_dept_name(func.coalesce(Pack.dept_id, refused_dept_id.scalar_subquery()))
+    return select_dept_name(func.coalesce(dept_id, refused_dept_id.scalar_subquery()))
 
 
 def select_pack_summaries(schema: type[PackSummary] = PackSummary) -> AnySelect:
@@ -55,7 +57,7 @@ def select_pack_summaries(schema: type[PackSummary] = PackSummary) -> AnySelect:
         schema,
         Pack,
         is_returned=Pack.returned_at.is_not(None),
-        dept_name=select_location_name(),
+        dept_name=select_location_name(Pack.dept_id, Pack.barcode),
         is_used=check_use_exists(Pack.barcode),
     )
 

@@ -30,7 +30,7 @@ from traymark.trace.json_queries import (
     select_user_name,
     select_value,
 )
-from traymark.trace.load_queries import select_loads, select_pack_summaries
+from traymark.trace.load_queries import select_loads, select_location_name, select_pack_summaries
 from traymark.trace.load_schemas import DatedPackSummary
 from traymark.trace.models import Correction
 from traymark.trace.pack_schemas import (
@@ -139,7 +139,11 @@ def select_dispatches(pack_id: Expression) -> AnySelect:
 
 
 def select_uses() -> AnySelect:
-    query = select_fields(TracedUse, PatientUse, dept_name=select_dept_name(PatientUse.dept_id))
+    pack_dept_id = select_value(Pack.dept_id, Pack.id == PatientUse.pack_id)
+    dept_name = select_location_name(
+        func.coalesce(PatientUse.dept_id, pack_dept_id), PatientUse.barcode
+    )
+    query = select_fields(TracedUse, PatientUse, dept_name=dept_name)
     return query.where(PatientUse.center_id == CENTER_ID)
 
 

@@ -56,7 +56,7 @@ export function useReportUse(): ReportUse {
   const save = useQueueMutation(async (fields: UseFields, recorder) => {
     const { barcodes } = packs;
     await recorder.recordEvents(barcodes.map((barcode) => ({ type: 'used', barcode, ...fields })));
-    packs.clearPacks();
+    packs.removeSavedPacks();
     lastTheatre.setValue(fields.theatre);
     form.reset({ ...fields, patientRef: '', procedureDate: today }, { keepDirtyValues: false });
     showToast(t('reportUse.saved', { count: barcodes.length }));

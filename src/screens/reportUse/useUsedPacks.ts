@@ -26,7 +26,8 @@ export interface UsedPacks {
   removeConfirmedPack(barcode: string): void;
   /** Stops on the first pack that has become unsafe since it was scanned. */
   validatePacks(): boolean;
-  clearPacks(): void;
+  /** Removes `barcodes`, but not a pack that was scanned while they were being saved. */
+  removeSavedPacks(): void;
 }
 
 const NO_PACKS: ConfirmedPack[] = [];
@@ -110,9 +111,9 @@ export function useUsedPacks(onPatientCode: (code: string) => void): UsedPacks {
       list.clearFeedback();
     },
     validatePacks: () => !barcodes.some(stopOnCode),
-    clearPacks() {
-      confirmed.setValue(NO_PACKS);
-      list.clearPacks();
+    removeSavedPacks() {
+      confirmed.setValue(confirmed.getValue().filter(({ barcode }) => !barcodes.includes(barcode)));
+      list.removePacks(list.packs);
     },
   };
 }

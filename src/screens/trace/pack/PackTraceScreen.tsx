@@ -31,8 +31,9 @@ export function PackTraceScreen({ route }: ScreenProps<'PackTrace'>): ReactEleme
 
   // The device may know of a recall or an unsent event that the trace does not have yet.
   const localPack = usePacks().byBarcode.get(barcode);
-  const isSettled = !query.isFetching || query.error !== null;
-  const localStatus = localPack && localPack.status !== trace?.pack?.status && isSettled && (
+  const isUnsafe = localPack && PACK_STATUS_APPEARANCES[localPack.status].tone === 'red';
+  const mayWarn = isUnsafe || !query.isFetching || query.error !== null;
+  const localStatus = localPack && localPack.status !== trace?.pack?.status && mayWarn && (
     <Banner
       {...PACK_STATUS_APPEARANCES[localPack.status]}
       title={t('trace.pack.localStatus', { status: t(`terms.packStatus.${localPack.status}`) })}
