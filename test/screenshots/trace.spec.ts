@@ -44,7 +44,9 @@ async function attachPrintout(page, center) {
   const [load] = (await center.api.get('/loads')).items;
   const file = new File([await page.screenshot()], 'printout.png');
   const fields = { id: randomUUID(), ownerType: 'load', ownerId: load.id, kind: 'photo' };
-  await center.api.http.postForm('/media', { ...fields, file });
+  const form = new FormData();
+  for (const [name, value] of Object.entries({ ...fields, file })) form.append(name, value);
+  await center.api.http.post('/media', form);
 }
 
 test('pack history', async ({ page }) => {
@@ -95,6 +97,21 @@ test('a recalled load and its patient', async ({ page }) => {
   await findText(page, 'This load was recalled').waitFor();
   await captureScreen(page, 'trace-load-recalled');
   await captureDocument(page, 'Print', 'print', 'trace-load');
+});
+
+test('a range of dates', async ({ page }) => {
+  const { recalledUse } = await readDemoRecords();
+  await signInToDemo(page, 'quality');
+  await openSection(page, 'Trace');
+  for (const label of ['From', 'To']) {
+    await findButton(page, `${label}: Any date`).click();
+    await page.getByTestId('date-picker-input').fill(recalledUse.procedureDate);
+    await page.getByTestId('date-picker-confirm').click();
+  }
+  await captureScreen(page, 'trace-search-dates', ['tablet', 'small']);
+  await findButton(page, 'Search').click();
+  await findButton(page, 'Export PDF').waitFor();
+  await captureScreen(page, 'trace-patient-dates');
 });
 
 test('history', async ({ page }) => {
