@@ -1,6 +1,22 @@
-import { chooseOption, findButton, findField, findText, openSection, scanCode, selectOption, signIn, waitUntilSynced } from './support/actions';
+import {
+  chooseOption,
+  findButton,
+  findField,
+  findText,
+  openSection,
+  scanCode,
+  selectOption,
+  signIn,
+  waitUntilSynced,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
-import { enterPassingRelease, openRunningLoad, prepareSterilizerLoad, prepareWashLoad, startLoad } from './support/loadActions';
+import {
+  enterPassingRelease,
+  openRunningLoad,
+  prepareSterilizerLoad,
+  prepareWashLoad,
+  startLoad,
+} from './support/loadActions';
 import { countSet, dispatchPack, signHandover, tickChecklist } from './support/stations';
 import { tracePack } from './support/trace';
 
@@ -49,7 +65,10 @@ async function readTracedLoads(page, barcode) {
   return [...new Set(texts)].sort();
 }
 
-test('a set goes through two cycles, and each trace shows its own loads', async ({ page, center }) => {
+test('a set goes through two cycles, and each trace shows its own loads', async ({
+  page,
+  center,
+}) => {
   test.slow();
   await center.addEquipment('washer');
   await center.recordMachineTest(await center.addEquipment('sterilizer'), 'vacuum', true);
@@ -67,6 +86,12 @@ test('a set goes through two cycles, and each trace shows its own loads', async 
   const secondLabel = await finishCollection(page, center);
   await reprocessSet(page, firstLabel, secondLabel);
 
-  expect(await readTracedLoads(page, firstLabel)).toEqual(['Sterilizer 1, cycle 1', 'Washer 1, cycle 1']);
-  expect(await readTracedLoads(page, secondLabel)).toEqual(['Sterilizer 1, cycle 2', 'Washer 1, cycle 2']);
+  expect(await readTracedLoads(page, firstLabel)).toEqual([
+    'Sterilizer 1, cycle 1',
+    'Washer 1, cycle 1',
+  ]);
+  expect(await readTracedLoads(page, secondLabel)).toEqual([
+    'Sterilizer 1, cycle 2',
+    'Washer 1, cycle 2',
+  ]);
 });

@@ -1,6 +1,6 @@
+import { captureScreen, signInToDemo, switchToChinese } from './capture';
 import { openApp, signIn } from '../e2e/support/actions';
 import { test } from '../e2e/support/fixtures';
-import { captureScreen, signInToDemo, switchToChinese } from './capture';
 
 test('sign-in', async ({ page }) => {
   await openApp(page);

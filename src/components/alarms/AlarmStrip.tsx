@@ -19,6 +19,7 @@ export function AlarmStrip(): ReactElement | null {
   if (!alarms[0]) return null;
   return (
     <Banner
+      isTile
       tone="red"
       title={t('environment.alarm.openCount', { count: alarms.length })}
       message={describeAlarm(alarms[0], formatter, now)}

@@ -9,11 +9,14 @@ import { useTheme } from '@/theme/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** The row is the control, so the box takes no focus of its own. */
+const INERT_PROPS = { 'aria-hidden': true, inert: true };
+
 /** The box alone, for a row that is the touch target and has the checkbox role itself. */
 export function CheckMark({ isChecked }: { isChecked: boolean }): ReactElement {
   const { colors } = useTheme();
   return (
-    <View aria-hidden style={styles.inert}>
+    <View {...INERT_PROPS} style={styles.inert}>
       <Checkbox
         value={isChecked}
         color={isChecked ? fixedColors.brand : colors.muted}

@@ -17,6 +17,8 @@ export interface BannerProps {
   icon?: IconName;
   /** Makes the whole banner a button. */
   action?: { label: string; onPress(): void };
+  /** Shares a wrapping row with other banners, and shows its action as a chevron alone. */
+  isTile?: boolean;
 }
 
 const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
@@ -25,11 +27,15 @@ const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
   green: 'check-circle',
 };
 
-export function Banner({ tone, title, message, icon, action }: BannerProps): ReactElement {
+export function Banner({ tone, title, message, icon, action, isTile }: BannerProps): ReactElement {
   const { fill, border } = useTheme().tones[tone];
   const isWide = useIsWide();
-  const style = [styles.banner, { backgroundColor: fill, borderColor: border }];
-  const actionLabel = action && (
+  const style = [
+    styles.banner,
+    isTile && styles.tile,
+    { backgroundColor: fill, borderColor: border },
+  ];
+  const actionLabel = action && !isTile && (
     <Text
       variant={isWide ? 'bodyStrong' : 'smallStrong'}
       tone={tone}
@@ -80,6 +86,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.card,
   },
+  tile: { flexGrow: 1, flexBasis: '45%', minWidth: 280, marginBottom: spacing.md },
   texts: { flex: 1 },
   underlined: { textDecorationLine: 'underline' },
 });

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { PageLayout } from '@/components/layout/PageLayout';
 import { Screen } from '@/components/layout/Screen';
 import { Row, Stack } from '@/components/layout/Stack';
-import { useSession } from '@/security/useSession';
+import { usePermission, useSession } from '@/security/useSession';
 import { useFormatter } from '@/state/formatter';
 import { useCurrentTime, useExpiryCheckTime } from '@/state/time';
 import { usePacks } from '@/state/workingSet';
@@ -17,6 +17,7 @@ import { SetupChecklist } from './SetupChecklist';
 import { countWaitingPacks } from './stationCounts';
 import { StationTiles } from './StationTiles';
 import { ToolTiles } from './ToolTiles';
+import { WardPacksCard } from './WardPacksCard';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -26,15 +27,29 @@ export function HomeScreen(): ReactElement {
   const packs = usePacks();
   const expiryCheckTime = useExpiryCheckTime();
   const counts = useMemo(() => countWaitingPacks(packs, expiryCheckTime), [packs, expiryCheckTime]);
+  const worksWithMachines = usePermission(
+    'read_equipment',
+    'wash',
+    'pack',
+    'sterilize',
+    'dispatch',
+  );
+  const overview = worksWithMachines ? <MachinesCard /> : <WardPacksCard />;
   return (
     <Screen title={user.center.name} subtitle={isWide ? t('home.subtitle', { date }) : date}>
       <PageLayout>
-        <Notices counts={counts} />
-        <SetupChecklist />
-        <StationTiles counts={counts} />
+        <Stack gap="none">
+          {' '}
+          <Notices counts={counts} />
+          <Stack>
+            {' '}
+            <SetupChecklist />
+            <StationTiles counts={counts} />
+          </Stack>
+        </Stack>
         {isWide ? (
           <Row gap="lg" align="flex-start">
-            <MachinesCard style={styles.machines} />
+            <Stack style={styles.overview}>{overview}</Stack>
             <Stack isFlexible>
               <ToolTiles />
             </Stack>
@@ -42,7 +57,7 @@ export function HomeScreen(): ReactElement {
         ) : (
           <>
             <ToolTiles />
-            <MachinesCard />
+            {overview}
           </>
         )}
       </PageLayout>
@@ -50,4 +65,4 @@ export function HomeScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ machines: { flex: 1.1 } });
+const styles = StyleSheet.create({ overview: { flex: 1.1 } });

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Chip } from '@/components/controls/Chip';
 import { EquipmentStateChip } from '@/components/equipment/EquipmentStateChip';
+import { EmptyState } from '@/components/feedback/EmptyState';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { Card, CardHeader } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
@@ -20,16 +21,13 @@ import { useMachines, useOpenLoads } from '@/state/loads';
 import { useCurrentTime } from '@/state/time';
 import { useIsWide } from '@/theme/useTheme';
 
-/** Shown to those who work at a station or look after equipment, once there is a machine. */
-export function MachinesCard({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
+export function MachinesCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canReadEquipment = usePermission('read_equipment');
-  const isOperator = usePermission('wash', 'pack', 'sterilize', 'dispatch');
   const machines = [...useMachines('sterilize'), ...useMachines('wash')];
-  if (machines.length === 0 || !(canReadEquipment || isOperator)) return null;
   return (
-    <Card isFlush style={style}>
+    <Card isFlush>
       <CardHeader
         title={t('loads.machine.title')}
         action={
@@ -42,6 +40,13 @@ export function MachinesCard({ style }: { style?: StyleProp<ViewStyle> }): React
           )
         }
       />
+      {machines.length === 0 && (
+        <EmptyState
+          icon="dishwasher"
+          title={t('home.noMachines')}
+          message={t('home.noMachinesHint')}
+        />
+      )}
       {machines.map((machine) => (
         <MachineRow key={machine.id} machine={machine} />
       ))}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AlarmStrip } from '@/components/alarms/AlarmStrip';
 import { Banner } from '@/components/feedback/Banner';
+import { Row } from '@/components/layout/Stack';
 import { NEAR_EXPIRY_DAYS } from '@/domain/packs';
 import { usePermission } from '@/security/useSession';
 import { useSyncSummary } from '@/state/syncStatus';
@@ -32,11 +33,12 @@ export function Notices({ counts }: { counts: StationCounts }): ReactElement {
     onPress: () => navigation.navigate(route),
   });
   return (
-    <>
+    <Row align="stretch" isWrapping style={{ rowGap: 0 }}>
       <AlarmStrip />
       <RecallNotice recalledCount={counts.recalled} />
       {reviewCount > 0 && (
         <Banner
+          isTile
           tone="amber"
           title={t('home.needsReview', { count: reviewCount })}
           action={linkTo('Sync')}
@@ -44,6 +46,7 @@ export function Notices({ counts }: { counts: StationCounts }): ReactElement {
       )}
       {canSterilize && finishedLoads.length > 0 && (
         <Banner
+          isTile
           tone="blue"
           icon="heat-wave"
           title={t('home.awaitingRelease', { count: finishedLoads.length })}
@@ -52,12 +55,13 @@ export function Notices({ counts }: { counts: StationCounts }): ReactElement {
       )}
       {canDispatch && counts.nearExpiry > 0 && (
         <Banner
+          isTile
           tone="amber"
           icon="clock-alert-outline"
           title={t('home.nearExpiry', { count: counts.nearExpiry, days: NEAR_EXPIRY_DAYS })}
           action={linkTo('Stock')}
         />
       )}
-    </>
+    </Row>
   );
 }

@@ -30,6 +30,7 @@ export function RecallNotice({ recalledCount }: { recalledCount: number }): Reac
   return (
     <>
       <Banner
+        isTile
         tone="red"
         title={
           recalledCount ? `${title} ${t('home.recalledPacks', { count: recalledCount })}` : title

@@ -1,12 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { IconTile } from '@/components/controls/Icon';
-import { Text } from '@/components/controls/Text';
-import { Touchable } from '@/components/controls/Touchable';
-import { useCardStyle } from '@/components/layout/Card';
 import { Row } from '@/components/layout/Stack';
 import { SECTION_PERMISSIONS } from '@/config/sections';
 import { getEquipmentState, isMaintenanceNear } from '@/domain/equipment';
@@ -16,9 +11,9 @@ import { useCostReport, useCurrentMonth } from '@/state/costs';
 import { useFormatter } from '@/state/formatter';
 import { useToday } from '@/state/time';
 import { useActiveRecords, useCollection } from '@/state/workingSet';
-import type { Tone } from '@/theme/colors';
 import { SECTION_APPEARANCES } from '@/theme/icons';
-import { spacing } from '@/theme/tokens';
+
+import { type ToolSummary, ToolTile } from './ToolTile';
 
 const TOOL_NAMES = [
   'ReportUse',
@@ -31,12 +26,6 @@ const TOOL_NAMES = [
 ] as const;
 
 type ToolName = (typeof TOOL_NAMES)[number];
-
-interface ToolSummary {
-  text: string;
-  /** Set when the text calls for attention. */
-  tone?: Tone;
-}
 
 function useCostsSummary(): ToolSummary {
   const { t } = useTranslation();
@@ -87,39 +76,28 @@ export function ToolTiles(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user } = useSession();
-  const cardStyle = useCardStyle();
+  const canManageQuality = usePermission('manage_quality');
   const summaries = useToolSummaries();
   return (
     <Row align="stretch" isWrapping>
       {TOOL_NAMES.filter((tool) => hasPermission(user, SECTION_PERMISSIONS[tool])).map((tool) => (
-        <Touchable
+        <ToolTile
           key={tool}
+          appearance={SECTION_APPEARANCES[tool]}
+          title={t(`terms.section.${tool}`)}
+          summary={summaries[tool]}
+          isFullWidth={tool === 'ReportUse'}
           onPress={() => navigation.navigate(tool)}
-          style={[cardStyle, styles.tile, tool === 'ReportUse' && styles.fullWidth]}
-        >
-          <Row gap="sm" isWrapping>
-            <IconTile {...SECTION_APPEARANCES[tool]} size={40} />
-            <Text variant="bodyStrong">{t(`terms.section.${tool}`)}</Text>
-          </Row>
-          <Text
-            variant={summaries[tool].tone ? 'smallStrong' : 'small'}
-            tone={summaries[tool].tone}
-          >
-            {summaries[tool].text}
-          </Text>
-        </Touchable>
+        />
       ))}
+      {!canManageQuality && (
+        <ToolTile
+          appearance={{ icon: 'flag-outline', tone: 'indigo' }}
+          title={t('home.reportIssue')}
+          summary={{ text: t('home.reportIssueHint') }}
+          onPress={() => navigation.navigate('ReportIssue', {})}
+        />
+      )}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: {
-    flexGrow: 1,
-    flexBasis: '40%',
-    gap: spacing.sm,
-    padding: spacing.lg,
-    paddingRight: spacing.sm,
-  },
-  fullWidth: { flexBasis: '100%' },
-});
