@@ -162,3 +162,15 @@ test('the audit log finds a change and shows its old and new values', async ({ p
 
   await expect(page.getByRole('dialog')).toContainText('Shelf life147');
 });
+
+test('saved center settings apply at once', async ({ page, emptyCenter }) => {
+  await signIn(page, emptyCenter.admin);
+  await openAdminPage(page, 'Center settings');
+  await findField(page, 'Name').fill('East Hospital');
+
+  await findButton(page, 'Save settings').click();
+
+  await expect(findText(page, 'Settings and tools')).toBeVisible();
+  await openSection(page, 'Home');
+  await expect(page.getByRole('heading', { name: 'East Hospital' })).toBeVisible();
+});

@@ -20,7 +20,7 @@ interface RecordFormOptions<Input extends FieldValues, Output, Result> {
   storedValues: Input;
   storedVersion?: number;
   save(values: Output, version: number, api: ApiClient): Promise<Result>;
-  onSaved(result: Result): void;
+  onSaved?(result: Result): void;
   onInvalid?: SubmitErrorHandler<Input>;
 }
 
@@ -28,6 +28,7 @@ export interface RecordSaving {
   hasChanges: boolean;
   hasConflict: boolean;
   isPending: boolean;
+  isSuccess: boolean;
   /** A failure that belongs to no field and is no conflict. */
   error: unknown;
   saveRecord(): void;
@@ -74,6 +75,7 @@ export function useRecordForm<Input extends FieldValues, Output, Result>(
       hasChanges: form.formState.isDirty && !mutation.isSuccess,
       hasConflict,
       isPending: mutation.isPending,
+      isSuccess: mutation.isSuccess,
       error: hasConflict ? null : mutation.error,
       saveRecord: () => submitForm(baseVersion),
       overwriteRecord: () => submitForm(storedVersion),

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -7,6 +8,7 @@ import { Banner } from '@/components/feedback/Banner';
 import { CachedNotice, QueryPlaceholder } from '@/components/feedback/QueryState';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { FormChoiceField, FormSelectField, FormTextField } from '@/components/forms/FormFields';
+import { useSaveEffect } from '@/components/forms/useSaveEffect';
 import { Card, DetailRow } from '@/components/layout/Card';
 import { PageLayout } from '@/components/layout/PageLayout';
 import { Screen } from '@/components/layout/Screen';
@@ -14,11 +16,9 @@ import { requireChoice, requireText } from '@/domain/fields';
 import type { CenterSettings, CenterType, Language } from '@/generated/api';
 import { i18n } from '@/locales/i18n';
 import { useCenterSettings } from '@/state/centerSettings';
-import { showToast } from '@/state/toast';
 
 import { SaveAction } from '../records/SaveAction';
 import { useRecordForm } from '../records/useRecordForm';
-import { useCloseScreen } from '../useCloseScreen';
 
 const CENTER_TYPES = ['hospital', 'third_party'] as const;
 const LANGUAGES = ['en', 'zh'] as const;
@@ -52,17 +52,14 @@ export function CenterSettingsScreen(): ReactElement {
 function SettingsForm(props: { settings: CenterSettings; notice: ReactElement }): ReactElement {
   const { center, hasRecords, timeZones } = props.settings;
   const { t } = useTranslation();
-  const closeScreen = useCloseScreen();
+  const navigation = useNavigation();
   const { form, saving } = useRecordForm({
     schema: centerSchema,
     storedValues: center,
     storedVersion: center.version,
     save: (values, version, api) => api.put('/center', { body: { ...values, version } }),
-    onSaved({ name }) {
-      showToast(t('admin.saved', { name }));
-      closeScreen();
-    },
   });
+  useSaveEffect(saving, t('common.saved'), navigation.goBack);
   const { control } = form;
   return (
     <PageLayout isForm footer={<SaveAction label={t('admin.settings.save')} saving={saving} />}>

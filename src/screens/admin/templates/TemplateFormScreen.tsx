@@ -26,7 +26,6 @@ import {
 } from './templateSchema';
 import { useTemplateForm } from './useTemplateForm';
 import { SaveAction } from '../records/SaveAction';
-import { useCloseScreen } from '../useCloseScreen';
 
 export function TemplateFormScreen({ route }: ScreenProps<'TemplateForm'>): ReactElement {
   const { params } = route;
@@ -66,7 +65,6 @@ function TemplateForm({ template, values, notice }: TemplateFormProps): ReactEle
   const isWide = useIsWide();
   const pagePadding = usePagePadding();
   const listRef = useRef<FlatList>(null);
-  const closeScreen = useCloseScreen();
 
   function scrollToError({ items, ...fieldErrors }: FieldErrors<TemplateValues>): void {
     const index = items?.findIndex?.(Boolean) ?? -1;
@@ -78,7 +76,6 @@ function TemplateForm({ template, values, notice }: TemplateFormProps): ReactEle
   const { form, saving } = useTemplateForm({
     template,
     values,
-    onSaved: closeScreen,
     onInvalid: scrollToError,
   });
 
