@@ -32,7 +32,7 @@ export const en = {
     },
     departmentCode: {
       title: 'Department code',
-      hint: 'Finds an existing department. Left blank, the name does, or a code is made up',
+      hint: 'Matches an existing department. Without it, the name is matched and new ones get a code',
     },
     externalClient: { title: 'External client', hint: 'Yes for another hospital or clinic' },
     setName: {
@@ -43,7 +43,7 @@ export const en = {
     quantity: { title: 'Quantity', hint: 'A whole number from 1 to 999' },
     setCode: {
       title: 'Set code',
-      hint: 'Finds an existing set. Left blank, the name does, or a code is made up',
+      hint: 'Matches an existing set. Without it, the name is matched and new sets get a code',
     },
     material: {
       title: 'Packing material',
@@ -83,8 +83,8 @@ export const en = {
   itemAdded: 'Added: {{item}} × {{qty}}',
   itemRemoved: 'Removed: {{item}}',
   itemsReordered: 'Items in another order',
-  moreItemChanges_one: '{{count}} more item changes',
-  moreItemChanges_other: '{{count}} more items change',
+  moreItemChanges_one: 'And {{count}} more item',
+  moreItemChanges_other: 'And {{count}} more items',
   newMaterials: 'New packing materials',
   ignoredSheets: 'Sheets left out',
   ignoredColumns: 'Columns left out',
@@ -107,6 +107,7 @@ export const en = {
   fixProblems: 'Nothing is imported until every problem is fixed',
   cell: 'Row {{row}}, column {{column}}',
   row: 'Row {{row}}',
+  inSheet: '{{advice}} (Sheet: {{sheet}})',
   field: {
     code: 'Code',
     name: 'Name',
@@ -234,6 +235,7 @@ export const zh: Translation<typeof en> = {
   fixProblems: '全部问题解决后才能导入',
   cell: '第 {{row}} 行 {{column}} 列',
   row: '第 {{row}} 行',
+  inSheet: '{{advice}}（工作表：{{sheet}}）',
   field: {
     code: '编码',
     name: '名称',

@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from uuid import uuid4
 
 import pytest
 
@@ -10,9 +11,11 @@ from tests.cost_builders import (
     get_report,
     list_departments,
     post_entry,
+    post_json,
 )
 from tests.helpers import capture_statements
 from traymark.accounts.permissions import STATIONS, Role
+from traymark.packs.models import Dispatch
 
 
 def test_margin_is_revenue_minus_cost(center):
@@ -103,16 +106,29 @@ def test_dispatches_with_a_rate_of_zero_are_counted(center):
     assert list_departments(get_report(center))[0]["zeroRateCount"] == 1
 
 
+def correct_dispatch(center, kind, **values):
+    dispatch_pack(center)
+    [dispatch] = center.list_records(Dispatch)
+    body = {"clientId": uuid4(), "correctedClientId": dispatch.client_id, "note": "Wrong entry"}
+    post_json(center, "/corrections", kind=kind, **body | values).raise_for_status()
+
+
+def test_corrected_rate_changes_the_month_of_its_dispatch(center):
+    correct_dispatch(center, "rate", rateCents=8000)
+
+    assert get_report(center)["current"]["revenueCents"] == 8000
+
+
 def test_corrected_department_takes_over_the_revenue(center):
     other_department = center.add_department()
 
-    center.update_record(add_dispatch(center), dept_id=other_department.id)
+    correct_dispatch(center, "department", deptId=other_department.id)
 
     assert [row["id"] for row in list_departments(get_report(center))] == [str(other_department.id)]
 
 
 def test_void_dispatch_leaves_the_revenue(center):
-    center.update_record(add_dispatch(center), is_void=True)
+    correct_dispatch(center, "void_dispatch")
 
     assert get_report(center)["current"]["revenueCents"] == 0
 

@@ -16,8 +16,3 @@ export function formatPercent(part: number, whole: number, formatter: Formatter)
   const percent = formatter.formatNumber(Math.round((part / whole) * 1000) / 10 || 0);
   return i18n.t('costs.percent', { percent });
 }
-
-/** Unlike `common.packCount`, it groups the digits. */
-export function formatPackCount(count: number, formatter: Formatter): string {
-  return i18n.t('costs.packCount', { count, number: formatter.formatNumber(count) });
-}

@@ -13,9 +13,9 @@ const CHANGE = {
 };
 
 test('a problem without a column names only its row', () => {
-  const problem = { sheet: 'Sets', row: 4, column: null, field: 'material' };
+  const problem = { row: 4, column: null, field: 'material' };
 
-  expect(describeLocation(problem)).toBe('Row 4 · Packing material · Sets');
+  expect(describeLocation(problem)).toBe('Row 4 · Packing material');
 });
 
 test('a changed rate is shown as money', () => {

@@ -11,13 +11,14 @@ import { i18n } from '@/locales/i18n';
 
 const MAX_LISTED_ITEM_CHANGES = 6;
 
-export function describeProblem({ code, value, limit, otherRow }: ImportProblem): string {
-  return i18n.t(`imports.problem.${code}`, { value, limit, otherRow });
+export function describeProblem({ code, sheet, value, limit, otherRow }: ImportProblem): string {
+  const advice = i18n.t(`imports.problem.${code}`, { value, limit, otherRow });
+  return i18n.t('imports.inSheet', { sheet, advice });
 }
 
-export function describeLocation({ sheet, row, column, field }: ImportProblem): string {
+export function describeLocation({ row, column, field }: ImportProblem): string {
   const cell = column ? i18n.t('imports.cell', { row, column }) : i18n.t('imports.row', { row });
-  return joinDetails(cell, i18n.t(`imports.field.${field}`), sheet);
+  return joinDetails(cell, i18n.t(`imports.field.${field}`));
 }
 
 function formatValue(

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { type Resolver, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,6 +11,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryPlaceholder } from '@/components/feedback/QueryState';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { FormCheckboxField, FormTextField } from '@/components/forms/FormFields';
+import { useSaveEffect } from '@/components/forms/useSaveEffect';
 import { Card } from '@/components/layout/Card';
 import { PageLayout } from '@/components/layout/PageLayout';
 import { Screen } from '@/components/layout/Screen';
@@ -21,7 +22,6 @@ import { addMonths } from '@/domain/months';
 import type { CostCopyInput, CostEntryRead } from '@/generated/api';
 import { useCopySources, useCostMutation } from '@/state/costs';
 import { useFormatter } from '@/state/formatter';
-import { showToast } from '@/state/toast';
 import { spacing } from '@/theme/tokens';
 
 import { AmountField } from '../AmountField';
@@ -90,14 +90,10 @@ function ReviewForm({
   const { control, handleSubmit, formState } = useForm({ resolver, defaultValues });
   const copies = useWatch({ control, name: 'copies' });
   const count = copies.filter((copy) => copy.isIncluded).length;
-  const mutation = useCostMutation(async (values: CostCopyInput[], api) => {
-    await api.post('/cost-entries/copies', { body: { month, copies: values } });
-    showToast(t('costs.copy.done', { count: values.length }));
-  });
-  // Leaving waits for the render in which the guard has been lifted.
-  useEffect(() => {
-    if (mutation.isSuccess) navigation.goBack();
-  }, [mutation.isSuccess, navigation]);
+  const mutation = useCostMutation((values: CostCopyInput[], api) =>
+    api.post('/cost-entries/copies', { body: { month, copies: values } }),
+  );
+  useSaveEffect(mutation, t('costs.copy.done', { count }), navigation.goBack);
 
   return (
     <PageLayout

@@ -11,7 +11,7 @@ import { useFormatter } from '@/state/formatter';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
-import { formatPackCount, getMarginTone } from '../amounts';
+import { getMarginTone } from '../amounts';
 import type { RowFigures } from './figures';
 
 const MIN_TABLE_WINDOW_WIDTH = 700;
@@ -100,7 +100,7 @@ export function DepartmentRow(props: DepartmentRowProps): ReactElement {
         {name}
       </Text>
       {figures.packCount > 0 && (
-        <Text variant="small">{formatPackCount(figures.packCount, formatter)}</Text>
+        <Text variant="small">{t('common.packCount', { count: figures.packCount })}</Text>
       )}
       {note ? (
         <Text variant="small" tone="amber">

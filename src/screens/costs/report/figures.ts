@@ -9,7 +9,7 @@ import type {
 import { i18n } from '@/locales/i18n';
 import type { Tone } from '@/theme/colors';
 
-import { formatPackCount, formatPercent, getMarginTone } from '../amounts';
+import { formatPercent, getMarginTone } from '../amounts';
 
 export const NO_VALUE = '–';
 
@@ -50,7 +50,7 @@ export function listKeyFigures(report: CostReport, formatter: Formatter): KeyFig
       ? describeChange(marginDifference, formatter.formatMoney(Math.abs(marginDifference)), month)
       : noComparison;
   const marginShare = formatPercent(current.marginCents, current.revenueCents, formatter);
-  const packs = formatPackCount(current.packCount, formatter);
+  const packs = i18n.t('common.packCount', { count: current.packCount });
   return [
     {
       label: i18n.t('costs.revenue'),

@@ -17,7 +17,6 @@ import { useStatement } from '@/state/costs';
 import { useFormatter } from '@/state/formatter';
 import { useDepartmentName } from '@/state/workingSet';
 
-import { formatPackCount } from '../amounts';
 import { ExportActions } from '../ExportActions';
 import { buildStatementDocument } from './statementDocument';
 import { StatementSummary } from './StatementSummary';
@@ -43,7 +42,7 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactEleme
     return (
       <ListRow
         title={name}
-        subtitle={`${formatPackCount(packCount, formatter)} × ${formatter.formatMoney(rateCents)}`}
+        subtitle={`${t('common.packCount', { count: packCount })} × ${formatter.formatMoney(rateCents)}`}
         trailing={
           rateCents === 0 ? (
             <Chip tone="amber" icon="alert-outline" label={t('costs.rates.zero')} />

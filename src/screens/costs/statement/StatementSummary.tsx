@@ -14,7 +14,7 @@ import { useFormatter } from '@/state/formatter';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
-import { formatPackCount, formatPercent, getMarginTone } from '../amounts';
+import { formatPercent, getMarginTone } from '../amounts';
 import { listOutcomeLines } from './outcomes';
 import { getTotalFigures, listDepartments } from '../report/figures';
 
@@ -35,7 +35,7 @@ export function StatementSummary({ statement }: { statement: DepartmentStatement
       <View style={[styles.rows, { borderColor: colors.divider }]}>
         <ListRow
           title={t('costs.statement.dispatched')}
-          subtitle={formatPackCount(statement.packCount, formatter)}
+          subtitle={t('common.packCount', { count: statement.packCount })}
           trailing={
             <Text variant="smallStrong">{formatter.formatMoney(statement.revenueCents)}</Text>
           }
@@ -55,7 +55,7 @@ export function StatementSummary({ statement }: { statement: DepartmentStatement
               key={outcome}
               title={title}
               subtitle={joinDetails(
-                formatPackCount(packCount, formatter),
+                t('common.packCount', { count: packCount }),
                 t(isDeducted ? 'costs.statement.deducted' : 'costs.statement.included'),
               )}
               trailing={
