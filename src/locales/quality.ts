@@ -31,6 +31,7 @@ export const en = {
     load_recall: 'Recalled',
     biological_recall: 'Failed test recorded',
   },
+  formErrors: 'Fill in the fields marked in red.',
   list: {
     status: 'Status',
     type: 'Type',
@@ -41,7 +42,6 @@ export const en = {
     noMatches: 'No issue matches these filters',
     clearFilters: 'Clear filters',
     offline: 'Offline: showing unclosed issues only, without their details.',
-    choose: 'Choose an issue to see its details',
   },
   detail: {
     title: 'Quality issue',
@@ -118,6 +118,7 @@ export const zh: Translation<typeof en> = {
     load_recall: '发起召回',
     biological_recall: '记录不合格监测',
   },
+  formErrors: '请填写标红的项目。',
   list: {
     status: '状态',
     type: '类型',
@@ -128,7 +129,6 @@ export const zh: Translation<typeof en> = {
     noMatches: '没有符合筛选条件的问题',
     clearFilters: '清除筛选',
     offline: '离线：仅显示未结问题，不含详情。',
-    choose: '选择一个问题查看详情',
   },
   detail: {
     title: '质量问题',

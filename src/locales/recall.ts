@@ -29,7 +29,7 @@ export const en = {
     followUp_other: '{{count}} packs have been used. Their patients are listed for follow-up.',
   },
   inCenter: 'In the center',
-  irreversible: 'A recall cannot be undone. Every connected device learns of it at once.',
+  irreversible: 'A recall cannot be undone.',
   reason: 'Reason',
   done: 'Recall started',
   pack: {
@@ -156,7 +156,7 @@ export const zh: Translation<typeof en> = {
     followUp_other: '{{count}} 个包已使用，相关患者将列入随访名单。',
   },
   inCenter: '本中心内',
-  irreversible: '召回无法撤销。所有在线设备会立即收到通知。',
+  irreversible: '召回无法撤销。',
   reason: '原因',
   done: '已发起召回',
   pack: {

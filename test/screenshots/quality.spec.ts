@@ -51,6 +51,8 @@ test('the scope of a recall', async ({ page }) => {
     .click();
   await findText(page, 'To recall').waitFor();
   await captureScreen(page, 'quality-recall-load');
+  await findButton(page, /^Recall \d+ packs$/).click();
+  await captureScreen(page, 'quality-recall-load-invalid', ['small']);
   await findButton(page, 'Back').click();
   await findButton(page, 'Sterilizer 1').click();
   await findButton(page, /^Which test failed/).click();
@@ -78,6 +80,7 @@ test('a report with media', async ({ page, center }) => {
   await captureScreen(page, 'quality-camera');
   await findButton(page, 'Close').click();
   await findButton(page, 'Send report').click();
+  await findButton(page, 'Investigate').waitFor();
   await findButton(page, 'Open Video').waitFor();
   await captureScreen(page, 'quality-issue-media', ['tablet']);
   await page.setViewportSize({ width: 390, height: 844 });

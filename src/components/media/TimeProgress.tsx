@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Tone } from '@/theme/colors';
+import { darkColors, type Tone } from '@/theme/colors';
 
 import { formatSeconds } from './mediaAppearance';
 import { Text } from '../controls/Text';
@@ -19,7 +19,11 @@ export function TimeProgress({ positionSec, durationSec, tone }: TimeProgressPro
       <Text variant="code" color="onStrip">
         {formatSeconds(positionSec)}
       </Text>
-      <ProgressBar fraction={positionSec / durationSec} tone={tone} style={{ flex: 1 }} />
+      <ProgressBar
+        fraction={positionSec / durationSec}
+        tone={tone}
+        style={{ flex: 1, backgroundColor: darkColors.border }}
+      />
       <Text variant="code" color="onStrip">
         {formatSeconds(durationSec)}
       </Text>

@@ -99,5 +99,5 @@ export function RecallScopeSummary({ scope }: { scope: RecallScope }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: 88, padding: spacing.md, borderRadius: radius.control },
+  tile: { flexGrow: 1, flexBasis: 128, padding: spacing.md, borderRadius: radius.control },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatLoadName } from '@/domain/loadText';
 import type { IssueLoad } from '@/generated/api';
-import { useCollection } from '@/state/workingSet';
+import { useCollection, useStaffName } from '@/state/workingSet';
 
 export interface RecallNames {
   getLoadName(load: Pick<IssueLoad, 'equipmentId' | 'cycleNo' | 'program'>): string;
@@ -16,7 +16,6 @@ export function useRecallNames(): RecallNames {
   const { t } = useTranslation();
   const equipment = useCollection('equipment');
   const departments = useCollection('departments');
-  const staff = useCollection('staff');
   return {
     getLoadName: (load) =>
       formatLoadName({
@@ -27,6 +26,6 @@ export function useRecallNames(): RecallNames {
       departmentId === null
         ? t('recall.inCenter')
         : (departments.get(departmentId)?.name ?? t('recall.followUp.unknownDepartment')),
-    getUserName: (userId) => staff.get(userId)?.displayName ?? '',
+    getUserName: useStaffName(),
   };
 }

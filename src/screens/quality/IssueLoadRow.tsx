@@ -9,6 +9,7 @@ import { useRecallNames } from '@/components/recall/useRecallNames';
 import { joinDetails } from '@/domain/formatter';
 import type { IssueLoad } from '@/generated/api';
 import { useFormatter } from '@/state/formatter';
+import { useCurrentTime } from '@/state/time';
 
 /** It opens the load's detail, unless `onPress` is given. */
 export function IssueLoadRow({
@@ -18,13 +19,14 @@ export function IssueLoadRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const now = useCurrentTime();
   const { icon, tone } = LOAD_KIND_APPEARANCES[load.kind];
   return (
     <ListRow
       leading={<Icon name={icon} tone={tone} />}
       title={useRecallNames().getLoadName(load)}
       subtitle={joinDetails(
-        formatter.formatDateTime(load.startedAt),
+        formatter.formatRecentTime(load.startedAt, now),
         t('common.packCount', { count: load.packCount }),
       )}
       onPress={() => navigation.navigate('LoadDetail', { loadId: load.id })}

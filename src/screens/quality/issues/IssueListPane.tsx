@@ -92,6 +92,11 @@ export function IssueListPane({ list, selectedId, onSelect }: IssueListPaneProps
   const now = useCurrentTime();
   const { getLoadName } = useRecallNames();
 
+  function formatCreation({ createdAt }: ListedIssue): string {
+    const isToday = formatter.formatIsoDate(createdAt) === formatter.formatIsoDate(now);
+    return isToday ? formatter.formatTime(createdAt) : formatter.formatDate(createdAt);
+  }
+
   function describeSubject({ firstLoad, firstPack, description, origin }: ListedIssue): string {
     const isAboutPack = firstPack && (!firstLoad || origin === 'unloading');
     if (isAboutPack) return firstPack.name;
@@ -129,7 +134,7 @@ export function IssueListPane({ list, selectedId, onSelect }: IssueListPaneProps
               ) : (
                 <IssueStatusChip status={issue.status} />
               )}
-              <Text variant="small">{formatter.formatRecentTime(issue.createdAt, now)}</Text>
+              <Text variant="small">{formatCreation(issue)}</Text>
             </Stack>
           }
         />

@@ -1,20 +1,18 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { HeaderAction } from '@/components/layout/HeaderAction';
+import { PageLayout } from '@/components/layout/PageLayout';
 import { PinnedFooter } from '@/components/layout/panes';
 import { Screen } from '@/components/layout/Screen';
-import { Row } from '@/components/layout/Stack';
+import { SplitLayout } from '@/components/layout/SplitLayout';
 import type { ScreenProps } from '@/config/routes';
 import { useCollection } from '@/state/workingSet';
-import { spacing } from '@/theme/tokens';
 import { useIsWide } from '@/theme/useTheme';
 
-import { IssueDetailPane } from './IssueDetailPane';
+import { IssueDetailCards } from './IssueDetailCards';
 import { IssueListPane } from './IssueListPane';
 import { useIssueList } from './useIssueList';
 import { RECALL_ICON } from '../issueAppearance';
@@ -26,7 +24,9 @@ export function QualityScreen({ route }: ScreenProps<'Quality'>): ReactElement {
   if (useIsWide() || !issueId) return <IssueBrowser key={issueId} initialIssueId={issueId} />;
   return (
     <Screen title={t('quality.detail.title')}>
-      <IssueDetailPane key={issueId} issueId={issueId} />
+      <PageLayout key={issueId}>
+        <IssueDetailCards issueId={issueId} />
+      </PageLayout>
     </Screen>
   );
 }
@@ -41,6 +41,11 @@ function IssueBrowser({ initialIssueId }: { initialIssueId?: string }): ReactEle
   const newestId = list.query.data?.[0]?.id;
   // The first selection is stored, so that a new issue does not replace the one being read.
   if (!selectedId && newestId) setSelectedId(newestId);
+
+  function openIssue(issueId: string): void {
+    if (isWide) setSelectedId(issueId);
+    else navigation.dispatch(StackActions.push('Quality', { issueId }));
+  }
 
   const reportAction = {
     icon: 'flag-outline',
@@ -63,42 +68,21 @@ function IssueBrowser({ initialIssueId }: { initialIssueId?: string }): ReactEle
         </>
       }
     >
-      {isWide ? (
-        <Row gap="none" align="stretch" isFlexible>
-          <View style={styles.list}>
-            <IssueListPane
-              list={list}
-              selectedId={selectedId}
-              onSelect={({ id }) => setSelectedId(id)}
-            />
-          </View>
-          <View style={styles.detail}>
-            {selectedId ? (
-              <IssueDetailPane key={selectedId} issueId={selectedId} />
-            ) : (
-              <EmptyState icon="text-box-search-outline" title={t('quality.list.choose')} />
-            )}
-          </View>
-        </Row>
-      ) : (
-        <>
-          <IssueListPane
-            list={list}
-            onSelect={({ id }) =>
-              navigation.dispatch(StackActions.push('Quality', { issueId: id }))
-            }
-          />
-          <PinnedFooter>
-            <Button variant="primary" isLarge {...recallAction} />
-          </PinnedFooter>
-        </>
+      <SplitLayout
+        detail={selectedId && <IssueDetailCards issueId={selectedId} />}
+        detailKey={selectedId}
+      >
+        <IssueListPane
+          list={list}
+          selectedId={isWide ? selectedId : undefined}
+          onSelect={({ id }) => openIssue(id)}
+        />
+      </SplitLayout>
+      {!isWide && (
+        <PinnedFooter>
+          <Button variant="primary" isLarge {...recallAction} />
+        </PinnedFooter>
       )}
     </Screen>
   );
 }
-
-// Each pane brings its own page margins. The negative margins leave one gap between the two.
-const styles = StyleSheet.create({
-  list: { width: 460, maxWidth: '52%', marginRight: -spacing.lg },
-  detail: { flex: 1, marginLeft: -spacing.lg },
-});

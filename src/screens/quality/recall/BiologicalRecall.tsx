@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { MainAction } from '@/components/controls/MainAction';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { FormDateField, FormSelectField, FormTextField } from '@/components/forms/FormFields';
@@ -16,6 +15,7 @@ import { useFormatter } from '@/state/formatter';
 import { useLoadHistory } from '@/state/traces';
 import { useCollection } from '@/state/workingSet';
 
+import { ConfirmAction } from './ConfirmAction';
 import { ScopeCard } from './scopeParts';
 import { useBiologicalRecall, WITHOUT_LOAD } from './useBiologicalRecall';
 
@@ -77,16 +77,9 @@ export function BiologicalRecall(props: { equipmentId: string; loadId?: string }
             <FormTextField control={control} name="note" label={t('common.note')} multiline />
           </Card>
         }
-        side={
-          <Banner
-            tone="amber"
-            title={t('recall.biological.outOfService', { name })}
-            message={t('recall.irreversible')}
-          />
-        }
         footer={
-          <MainAction
-            variant="danger"
+          <ConfirmAction
+            control={control}
             label={
               count
                 ? t('recall.biological.confirm', { count })
@@ -100,6 +93,7 @@ export function BiologicalRecall(props: { equipmentId: string; loadId?: string }
       >
         {failedTest ? (
           <ScopeCard query={scopeQuery}>
+            <Banner tone="amber" message={t('recall.biological.outOfService', { name })} />
             {scope && (
               <Banner
                 tone="blue"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/controls/Chip';
+import { Text } from '@/components/controls/Text';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { CachedNotice, QueryPlaceholder } from '@/components/feedback/QueryState';
@@ -11,6 +12,7 @@ import { CardHeader } from '@/components/layout/Card';
 import { HeaderAction } from '@/components/layout/HeaderAction';
 import { ListLayout } from '@/components/layout/ListLayout';
 import { Screen } from '@/components/layout/Screen';
+import { Stack } from '@/components/layout/Stack';
 import { PackRow } from '@/components/packs/PackRow';
 import { useRecallNames } from '@/components/recall/useRecallNames';
 import type { ScreenProps } from '@/config/routes';
@@ -18,9 +20,11 @@ import { joinDetails } from '@/domain/formatter';
 import { formatIssueTitle } from '@/domain/issues';
 import type { FollowUpPatient } from '@/generated/api';
 import { useFormatter } from '@/state/formatter';
+import { useSyncSummary } from '@/state/syncStatus';
 
 import { formatPatientDepartment } from './followUpReport';
 import { GroupHeader } from './GroupHeader';
+import { RetrievalSummary } from './RetrievalSummary';
 import { useFollowUp } from './useFollowUp';
 
 function PatientRows({ patient }: { patient: FollowUpPatient }): ReactElement {
@@ -55,6 +59,7 @@ function PatientRows({ patient }: { patient: FollowUpPatient }): ReactElement {
 export function FollowUpScreen({ route }: ScreenProps<'FollowUp'>): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { isOffline } = useSyncSummary();
   const { content, query, isExporting, exportPdf } = useFollowUp(route.params.issueId);
   if (!content) {
     return (
@@ -80,22 +85,33 @@ export function FollowUpScreen({ route }: ScreenProps<'FollowUp'>): ReactElement
     >
       <ListLayout
         top={
-          <>
-            <CachedNotice query={query} />
-            {notReportedCount > 0 && (
-              <Banner
-                tone="amber"
-                title={t('recall.followUp.notReported', { count: notReportedCount })}
-                message={t('recall.followUp.notReportedHint')}
-              />
-            )}
-          </>
+          (isOffline || query.isError || notReportedCount > 0) && (
+            <>
+              <CachedNotice query={query} />
+              {notReportedCount > 0 && (
+                <Banner
+                  tone="amber"
+                  title={t('recall.followUp.notReported', { count: notReportedCount })}
+                  message={t('recall.followUp.notReportedHint')}
+                />
+              )}
+            </>
+          )
         }
         header={
           <CardHeader
             title={t('recall.followUp.patients', { count: patients.length })}
             subtitle={t('recall.followUp.audited')}
           />
+        }
+        form={
+          <>
+            <Stack gap="xs">
+              <Text variant="heading">{formatIssueTitle(issue)}</Text>
+              {issue.description ? <Text>{issue.description}</Text> : null}
+            </Stack>
+            {progress && <RetrievalSummary progress={progress} />}
+          </>
         }
         items={patients}
         getKey={({ patientRef, deptId }) => `${deptId}|${patientRef}`}

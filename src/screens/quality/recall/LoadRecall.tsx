@@ -4,8 +4,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { MainAction } from '@/components/controls/MainAction';
-import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { FormNoteField } from '@/components/forms/FormFields';
 import { Card } from '@/components/layout/Card';
@@ -19,6 +17,7 @@ import { useServerMutation } from '@/state/mutations';
 import { useLoadRecallScope } from '@/state/recalls';
 import { showToast } from '@/state/toast';
 
+import { ConfirmAction } from './ConfirmAction';
 import { ScopeCard, useOpenProgress } from './scopeParts';
 import { RECALL_ICON } from '../issueAppearance';
 
@@ -61,21 +60,18 @@ export function LoadRecall({ loadId }: { loadId: string }): ReactElement {
       ) : (
         <PageLayout
           side={
-            <>
-              <Card>
-                <FormNoteField
-                  control={control}
-                  name="note"
-                  label={t('recall.reason')}
-                  suggestions={Object.values(t('recall.load.notes', { returnObjects: true }))}
-                />
-              </Card>
-              <Banner tone="amber" message={t('recall.irreversible')} />
-            </>
+            <Card>
+              <FormNoteField
+                control={control}
+                name="note"
+                label={t('recall.reason')}
+                suggestions={Object.values(t('recall.load.notes', { returnObjects: true }))}
+              />
+            </Card>
           }
           footer={
-            <MainAction
-              variant="danger"
+            <ConfirmAction
+              control={control}
               label={count ? t('recall.load.confirm', { count }) : t('recall.load.confirmEmpty')}
               isDisabled={!load}
               mutation={recall}

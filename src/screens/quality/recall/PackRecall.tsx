@@ -5,7 +5,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { MainAction } from '@/components/controls/MainAction';
 import { Text } from '@/components/controls/Text';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -28,6 +27,7 @@ import { useQueueMutation } from '@/state/mutations';
 import { showToast } from '@/state/toast';
 import { usePacks } from '@/state/workingSet';
 
+import { ConfirmAction } from './ConfirmAction';
 import { RECALL_ICON } from '../issueAppearance';
 
 const REASONS = ['wet', 'torn', 'dropped', 'other'] as const;
@@ -98,8 +98,8 @@ export function PackRecall({ barcode }: { barcode: string }): ReactElement {
         <PageLayout
           isForm
           footer={
-            <MainAction
-              variant="danger"
+            <ConfirmAction
+              control={control}
               label={t('recall.pack.confirm')}
               mutation={recall}
               onPress={confirmRecall}
@@ -125,7 +125,6 @@ export function PackRecall({ barcode }: { barcode: string }): ReactElement {
             />
             <AttachmentField value={attachments} onChange={setAttachments} />
           </Card>
-          <Banner tone="amber" message={t('recall.irreversible')} />
         </PageLayout>
       ) : (
         <EmptyState

@@ -19,6 +19,7 @@ import { ISSUE_TYPES } from '@/domain/issues';
 import { useLoadDetail } from '@/state/traces';
 
 import { useIssueReport } from './useIssueReport';
+import { FormErrorHint } from '../FormErrorHint';
 import { ISSUE_TYPE_ICONS } from '../issueAppearance';
 import { IssueLoadRow } from '../IssueLoadRow';
 
@@ -36,40 +37,46 @@ export function ReportIssueScreen({ route: { params } }: ScreenProps<'ReportIssu
   return (
     <Screen title={t('quality.report.title')}>
       <PageLayout
-        isForm
+        leadingSide={
+          <>
+            <ScanField
+              placeholder={t('quality.report.scanPrompt')}
+              onScan={links.addCode}
+              feedback={links.feedback}
+            />
+            {(params?.loadId || links.packs.length > 0) && (
+              <Card isFlush>
+                <CardHeader title={t('quality.report.about')} />
+                {params?.loadId && <LinkedLoadRow loadId={params.loadId} />}
+                {links.packs.map((pack) => (
+                  <PackRow
+                    key={pack.id}
+                    pack={pack}
+                    action={
+                      <IconButton
+                        icon="close"
+                        color="muted"
+                        label={t('common.remove', { name: pack.name })}
+                        onPress={() => links.removePack(pack.id)}
+                      />
+                    }
+                  />
+                ))}
+              </Card>
+            )}
+          </>
+        }
         footer={
-          <MainAction
-            label={t('quality.report.submit')}
-            mutation={report.mutation}
-            onPress={report.sendReport}
-          />
+          <>
+            <FormErrorHint control={control} />
+            <MainAction
+              label={t('quality.report.submit')}
+              mutation={report.mutation}
+              onPress={report.sendReport}
+            />
+          </>
         }
       >
-        <ScanField
-          placeholder={t('quality.report.scanPrompt')}
-          onScan={links.addCode}
-          feedback={links.feedback}
-        />
-        {(params?.loadId || links.packs.length > 0) && (
-          <Card isFlush>
-            <CardHeader title={t('quality.report.about')} />
-            {params?.loadId && <LinkedLoadRow loadId={params.loadId} />}
-            {links.packs.map((pack) => (
-              <PackRow
-                key={pack.id}
-                pack={pack}
-                action={
-                  <IconButton
-                    icon="close"
-                    color="muted"
-                    label={t('common.remove', { name: pack.name })}
-                    onPress={() => links.removePack(pack.id)}
-                  />
-                }
-              />
-            ))}
-          </Card>
-        )}
         <Card>
           <FormChoiceField
             control={control}

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useSaveEffect } from '@/components/forms/useSaveEffect';
 import type { RouteParams } from '@/config/routes';
 import { requireChoice, requireText } from '@/domain/fields';
 import { canRecallPack } from '@/domain/issues';
@@ -13,7 +14,6 @@ import { LIMITS } from '@/generated/rules';
 import type { Attachment } from '@/lib/sync/entries';
 import { useQueueMutation } from '@/state/mutations';
 import { useSyncSummary } from '@/state/syncStatus';
-import { showToast } from '@/state/toast';
 import { usePacks } from '@/state/workingSet';
 
 import { type LinkedPacks, useLinkedPacks } from './useLinkedPacks';
@@ -61,14 +61,8 @@ export function useIssueReport(params: RouteParams['ReportIssue']): IssueReportS
     ),
   );
 
-  const leaveScreen = useEffectEvent(() => {
-    showToast(t(isOffline ? 'quality.report.queued' : 'quality.report.done'));
-    navigation.goBack();
-  });
-  // It runs after the render that lifts the discard guard.
-  useEffect(() => {
-    if (mutation.isSuccess) leaveScreen();
-  }, [mutation.isSuccess]);
+  const savedMessage = t(isOffline ? 'quality.report.queued' : 'quality.report.done');
+  useSaveEffect(mutation, savedMessage, navigation.goBack);
 
   const hasUsablePack = links.packs.some((link) => {
     const pack = byBarcode.get(link.barcode);

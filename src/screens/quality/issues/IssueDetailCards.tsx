@@ -7,7 +7,6 @@ import { Text } from '@/components/controls/Text';
 import { Banner } from '@/components/feedback/Banner';
 import { CachedNotice, QueryPlaceholder } from '@/components/feedback/QueryState';
 import { Card } from '@/components/layout/Card';
-import { PageLayout } from '@/components/layout/PageLayout';
 import { Row, Stack } from '@/components/layout/Stack';
 import { useRecallNames } from '@/components/recall/useRecallNames';
 import { formatBarcode } from '@/domain/barcodes';
@@ -74,14 +73,14 @@ function UnsafeEventBanner({ issue }: { issue: IssueDetail }): ReactElement {
   );
 }
 
-export function IssueDetailPane({ issueId }: { issueId: string }): ReactElement {
+export function IssueDetailCards({ issueId }: { issueId: string }): ReactElement {
   const query = useIssue(issueId);
   const issue = query.data;
   const syncedIssue = useCollection('issues').get(issueId);
   // A recall's progress is cached for offline use, so it is shown even without the issue.
   const origin = (issue ?? syncedIssue)?.origin;
   return (
-    <PageLayout>
+    <>
       <CachedNotice query={query} />
       {issue ? (
         <SummaryCard issue={issue} />
@@ -94,12 +93,12 @@ export function IssueDetailPane({ issueId }: { issueId: string }): ReactElement 
       {issue && (
         <>
           {isUnsafeEventOrigin(issue.origin) && <UnsafeEventBanner issue={issue} />}
-          {issue.packs.length > 0 && <PacksCard issue={issue} />}
           {issue.loads.length > 0 && <LoadsCard issue={issue} />}
+          {issue.packs.length > 0 && <PacksCard issue={issue} />}
           <MediaCard issue={issue} />
           {issue.history.length > 0 && <HistoryCard issue={issue} />}
         </>
       )}
-    </PageLayout>
+    </>
   );
 }
