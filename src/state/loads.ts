@@ -2,13 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { formatLoadName } from '@/domain/loadText';
-import type {
-  EquipmentRead,
-  LoadKind,
-  LoadRead,
-  MachineTestRead,
-  RecallScope,
-} from '@/generated/api';
+import type { EquipmentRead, LoadKind, LoadRead, MachineTestRead } from '@/generated/api';
 
 import { useApi } from './mutations';
 import { type PagedQuery, usePagedQuery } from './pagedQuery';
@@ -40,7 +34,9 @@ export function useOpenLoads(kind: LoadKind): LoadRead[] {
   );
 }
 
-export function useLoadName(): (load: LoadRead) => string {
+export function useLoadName(): (
+  load: Pick<LoadRead, 'equipmentId' | 'cycleNo' | 'program'>,
+) => string {
   const equipment = useCollection('equipment');
   return (load) =>
     formatLoadName({ ...load, equipmentName: equipment.get(load.equipmentId ?? '')?.name ?? null });
@@ -65,22 +61,5 @@ export function useRecentLoads(equipmentId: string): UseQueryResult<LoadRead[]> 
     queryKey: ['recentLoads', equipmentId],
     queryFn: async () =>
       (await api.get('/loads', { query: { equipmentId, limit: RECENT_LOAD_COUNT } })).items,
-  });
-}
-
-/** It is never served from the cache, because the user confirms what it says. */
-export function useBiologicalRecallScope(
-  equipmentId: string,
-  timing: BiologicalTestTiming,
-): UseQueryResult<RecallScope> {
-  const api = useApi();
-  return useQuery({
-    queryKey: ['biologicalRecallScope', equipmentId, timing],
-    queryFn: () =>
-      api.get('/equipment/{equipment_id}/recall-scope', {
-        path: { equipment_id: equipmentId },
-        query: timing,
-      }),
-    gcTime: 0,
   });
 }

@@ -2,10 +2,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { FollowUpList, RecallProgress, RecallScope } from '@/generated/api';
 
+import type { BiologicalTestTiming } from './loads';
 import { useApi } from './mutations';
-
-/** The failed test is that of a load, or was run at a time without one. */
-export type FailedTest = { loadId: string } | { testedAt: string };
 
 /** A scope is confirmed as it stands, so an outdated one is never shown from the cache. */
 const SCOPE_OPTIONS = { gcTime: 0, meta: { isLive: true } };
@@ -21,17 +19,17 @@ export function useLoadRecallScope(loadId: string): UseQueryResult<RecallScope> 
 
 export function useBiologicalRecallScope(
   equipmentId: string,
-  test: FailedTest | null,
+  timing: BiologicalTestTiming | null,
 ): UseQueryResult<RecallScope> {
   const api = useApi();
   return useQuery({
-    queryKey: ['biologicalRecallScope', equipmentId, test],
+    queryKey: ['biologicalRecallScope', equipmentId, timing],
     queryFn: () =>
       api.get('/equipment/{equipment_id}/recall-scope', {
         path: { equipment_id: equipmentId },
-        query: { ...test },
+        query: { ...timing },
       }),
-    enabled: test !== null,
+    enabled: timing !== null,
     ...SCOPE_OPTIONS,
   });
 }

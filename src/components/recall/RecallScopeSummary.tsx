@@ -3,18 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { RecallScope } from '@/generated/api';
-import { useFormatter } from '@/state/formatter';
 import type { Tone } from '@/theme/colors';
 import { radius, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
+import { RecallLoadList } from './RecallLoadList';
 import { useRecallNames } from './useRecallNames';
 import { Text } from '../controls/Text';
 import { DetailRow } from '../layout/Card';
 import { Row, Stack } from '../layout/Stack';
-import { LoadStatusChip } from '../loads/LoadChips';
-
-const MAX_LISTED_LOADS = 20;
 
 function CountTile(props: { label: string; count: number; tone: Tone }): ReactElement {
   const tone = props.count > 0 ? props.tone : 'neutral';
@@ -27,32 +24,6 @@ function CountTile(props: { label: string; count: number; tone: Tone }): ReactEl
         {props.label}
       </Text>
     </View>
-  );
-}
-
-function ScopeLoads({ loads }: Pick<RecallScope, 'loads'>): ReactElement {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const { getLoadName } = useRecallNames();
-  const unlistedCount = loads.length - MAX_LISTED_LOADS;
-  const listedLoads = loads.slice(-MAX_LISTED_LOADS).reverse();
-  return (
-    <Stack gap="sm">
-      <Text variant="overline">{t('recall.scope.loads', { count: loads.length })}</Text>
-      {listedLoads.map((load) => (
-        <Row key={load.id}>
-          <Stack gap="none" isFlexible>
-            <Text variant="smallStrong">{getLoadName(load)}</Text>
-            <Text variant="small">{formatter.formatDateTime(load.startedAt)}</Text>
-          </Stack>
-          {load.result === 'running' && <LoadStatusChip load={load} />}
-          <Text variant="smallStrong">{t('common.packCount', { count: load.packCount })}</Text>
-        </Row>
-      ))}
-      {unlistedCount > 0 && (
-        <Text variant="small">{t('recall.scope.moreLoads', { count: unlistedCount })}</Text>
-      )}
-    </Stack>
   );
 }
 
@@ -93,7 +64,7 @@ export function RecallScopeSummary({ scope }: { scope: RecallScope }): ReactElem
           ))}
         </Stack>
       )}
-      {scope.loads.length > 0 && <ScopeLoads loads={scope.loads} />}
+      {scope.loads.length > 0 && <RecallLoadList loads={scope.loads} />}
     </Stack>
   );
 }

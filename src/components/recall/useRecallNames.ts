@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatLoadName } from '@/domain/loadText';
 import type { IssueLoad } from '@/generated/api';
+import { useLoadName } from '@/state/loads';
 import { useCollection, useStaffName } from '@/state/workingSet';
 
 export interface RecallNames {
@@ -14,14 +14,9 @@ export interface RecallNames {
 /** Names the records that issues and recalls refer to by id, from the working set. */
 export function useRecallNames(): RecallNames {
   const { t } = useTranslation();
-  const equipment = useCollection('equipment');
   const departments = useCollection('departments');
   return {
-    getLoadName: (load) =>
-      formatLoadName({
-        ...load,
-        equipmentName: equipment.get(load.equipmentId ?? '')?.name ?? null,
-      }),
+    getLoadName: useLoadName(),
     getLocationName: (departmentId) =>
       departmentId === null
         ? t('recall.inCenter')

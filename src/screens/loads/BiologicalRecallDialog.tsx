@@ -6,7 +6,8 @@ import { Banner } from '@/components/feedback/Banner';
 import { QueryPlaceholder } from '@/components/feedback/QueryState';
 import { Dialog } from '@/components/layout/Dialog';
 import { RecallScopeSummary } from '@/components/recall/RecallScopeSummary';
-import { type BiologicalTestTiming, useBiologicalRecallScope } from '@/state/loads';
+import type { BiologicalTestTiming } from '@/state/loads';
+import { useBiologicalRecallScope } from '@/state/recalls';
 
 interface BiologicalRecallDialogProps {
   equipmentId: string;

@@ -9,10 +9,9 @@ import { Card } from '@/components/layout/Card';
 import { PageLayout } from '@/components/layout/PageLayout';
 import { Screen } from '@/components/layout/Screen';
 import { Row } from '@/components/layout/Stack';
-import { formatLoadName } from '@/domain/loadText';
 import { describeError } from '@/lib/api/errors';
 import { useFormatter } from '@/state/formatter';
-import { useLoadHistory } from '@/state/traces';
+import { useLoadName, useRecentLoads } from '@/state/loads';
 import { useCollection } from '@/state/workingSet';
 
 import { ConfirmAction } from './ConfirmAction';
@@ -24,7 +23,8 @@ export function BiologicalRecall(props: { equipmentId: string; loadId?: string }
   const { t } = useTranslation();
   const formatter = useFormatter();
   const name = useCollection('equipment').get(equipmentId)?.name ?? '';
-  const loadsQuery = useLoadHistory({ equipmentId });
+  const loadsQuery = useRecentLoads(equipmentId);
+  const getLoadName = useLoadName();
   const { control, isWithoutLoad, isInFuture, failedTest, scopeQuery, recall, confirmRecall } =
     useBiologicalRecall(equipmentId, loadId);
   const scope = scopeQuery.data;
@@ -33,7 +33,7 @@ export function BiologicalRecall(props: { equipmentId: string; loadId?: string }
     { value: WITHOUT_LOAD, label: t('recall.biological.withoutLoad') },
     ...(loadsQuery.data ?? []).map((load) => ({
       value: load.id,
-      label: formatLoadName(load),
+      label: getLoadName(load),
       description: formatter.formatDateTime(load.startedAt),
     })),
   ];

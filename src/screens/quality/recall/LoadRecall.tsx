@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -10,9 +10,9 @@ import { Card } from '@/components/layout/Card';
 import { PageLayout } from '@/components/layout/PageLayout';
 import { Screen } from '@/components/layout/Screen';
 import { useRecallNames } from '@/components/recall/useRecallNames';
-import { useDevice } from '@/device/DeviceContext';
 import { requireText } from '@/domain/fields';
 import { LIMITS } from '@/generated/rules';
+import { useSendWithClientId } from '@/state/clientIds';
 import { useServerMutation } from '@/state/mutations';
 import { useLoadRecallScope } from '@/state/recalls';
 import { showToast } from '@/state/toast';
@@ -27,8 +27,7 @@ export function LoadRecall({ loadId }: { loadId: string }): ReactElement {
   const { t } = useTranslation();
   const { getLoadName } = useRecallNames();
   const openProgress = useOpenProgress();
-  // It becomes the id of the recall's issue, and makes a retry harmless.
-  const [clientId] = useState(useDevice().createUuid);
+  const sendWithClientId = useSendWithClientId();
   const scopeQuery = useLoadRecallScope(loadId);
   const load = scopeQuery.data?.loads[0];
   const count = scopeQuery.data?.recalledPackCount;
@@ -37,13 +36,15 @@ export function LoadRecall({ loadId }: { loadId: string }): ReactElement {
     defaultValues: { note: '' },
   });
   const recall = useServerMutation((note: string, api) =>
-    api.post('/loads/{load_id}/recall', { path: { load_id: loadId }, body: { clientId, note } }),
+    sendWithClientId({ note }, (body) =>
+      api.post('/loads/{load_id}/recall', { path: { load_id: loadId }, body }),
+    ),
   );
   const confirmRecall = handleSubmit(({ note }) =>
     recall.mutate(note, {
-      onSuccess: () => {
+      onSuccess: ({ load: { recallIssueId } }) => {
         showToast(t('recall.done'));
-        openProgress(clientId);
+        if (recallIssueId) openProgress(recallIssueId);
       },
     }),
   );

@@ -3,18 +3,15 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
-import { Text } from '@/components/controls/Text';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { CachedNotice, QueryPlaceholder } from '@/components/feedback/QueryState';
 import { CardHeader, DetailRow } from '@/components/layout/Card';
 import { HeaderAction } from '@/components/layout/HeaderAction';
 import { ListLayout } from '@/components/layout/ListLayout';
 import { Screen } from '@/components/layout/Screen';
-import { Stack } from '@/components/layout/Stack';
-import { useRecallNames } from '@/components/recall/useRecallNames';
+import { RecallLoadList } from '@/components/recall/RecallLoadList';
 import type { ScreenProps } from '@/config/routes';
 import { formatIssueTitle } from '@/domain/issues';
-import type { RecallProgress } from '@/generated/api';
 import { usePermission } from '@/security/useSession';
 import { useFormatter } from '@/state/formatter';
 import { useRecallProgress } from '@/state/recalls';
@@ -24,35 +21,6 @@ import { buildRetrievalRows } from './retrievalRows';
 import { RetrievalRowView } from './RetrievalRowView';
 import { RetrievalSummary } from './RetrievalSummary';
 import { IssueStatusChip } from '../issueAppearance';
-
-const MAX_LISTED_LOADS = 8;
-
-function RecallFacts({ progress: { issue, loads } }: { progress: RecallProgress }): ReactElement {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const { getLoadName } = useRecallNames();
-  const unlistedCount = loads.length - MAX_LISTED_LOADS;
-  const listedLoads = loads.slice(-MAX_LISTED_LOADS).reverse();
-  return (
-    <Stack gap="sm">
-      <DetailRow label={t('quality.list.status')}>
-        <IssueStatusChip status={issue.status} />
-      </DetailRow>
-      {loads.length > 0 && (
-        <Text variant="overline">{t('recall.scope.loads', { count: loads.length })}</Text>
-      )}
-      {listedLoads.map((load) => (
-        <Stack key={load.id} gap="none">
-          <Text variant="smallStrong">{getLoadName(load)}</Text>
-          <Text variant="small">{formatter.formatDateTime(load.startedAt)}</Text>
-        </Stack>
-      ))}
-      {unlistedCount > 0 && (
-        <Text variant="small">{t('recall.scope.moreLoads', { count: unlistedCount })}</Text>
-      )}
-    </Stack>
-  );
-}
 
 export function RecallProgressScreen({ route }: ScreenProps<'RecallProgress'>): ReactElement {
   const { issueId } = route.params;
@@ -116,7 +84,14 @@ export function RecallProgressScreen({ route }: ScreenProps<'RecallProgress'>): 
           />
         }
         leadingForm={<RetrievalSummary progress={progress} />}
-        form={<RecallFacts progress={progress} />}
+        form={
+          <>
+            <DetailRow label={t('quality.list.status')}>
+              <IssueStatusChip status={progress.issue.status} />
+            </DetailRow>
+            {progress.loads.length > 0 && <RecallLoadList loads={progress.loads} />}
+          </>
+        }
         footer={mainAction && <Button variant="primary" isLarge {...mainAction} />}
       />
     </Screen>

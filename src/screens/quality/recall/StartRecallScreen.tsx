@@ -15,8 +15,8 @@ import { LoadStatusChip } from '@/components/loads/LoadChips';
 import { ScanField } from '@/components/scanning/ScanField';
 import { useScanFeedback } from '@/components/scanning/useScanFeedback';
 import { findBarcodeProblem, normalizeBarcode } from '@/domain/barcodes';
+import { useMachines } from '@/state/loads';
 import { useLoadHistory } from '@/state/traces';
-import { useActiveRecords } from '@/state/workingSet';
 import { SECTION_APPEARANCES } from '@/theme/icons';
 import { spacing } from '@/theme/tokens';
 
@@ -25,7 +25,7 @@ import { IssueLoadRow } from '../IssueLoadRow';
 function SterilizerChoices(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const sterilizers = useActiveRecords('equipment').filter(({ kind }) => kind === 'sterilizer');
+  const sterilizers = useMachines('sterilize');
   return (
     <Stack gap="none" style={{ margin: -spacing.lg }}>
       <CardHeader

@@ -1,18 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useDevice } from '@/device/DeviceContext';
 import { allowText, requireChoice, requireText } from '@/domain/fields';
 import type { MachineTestInput, MachineTestRead, RecallScope } from '@/generated/api';
 import { LIMITS } from '@/generated/rules';
 import { useSession } from '@/security/useSession';
+import { useSendWithClientId } from '@/state/clientIds';
 import { useFormatter } from '@/state/formatter';
+import type { BiologicalTestTiming } from '@/state/loads';
 import { useServerMutation } from '@/state/mutations';
-import { type FailedTest, useBiologicalRecallScope } from '@/state/recalls';
+import { useBiologicalRecallScope } from '@/state/recalls';
 import { showToast } from '@/state/toast';
 
 import { useOpenProgress } from './scopeParts';
@@ -28,14 +28,16 @@ const schema = z.object({
   note: allowText(LIMITS.maxNoteLength),
 });
 
+type FailedTestInput = Omit<MachineTestInput, 'clientId'>;
+
 interface BiologicalRecallState {
   control: Control<z.input<typeof schema>, unknown, z.output<typeof schema>>;
   isWithoutLoad: boolean;
   isInFuture: boolean;
   /** Null until the fields identify a test. */
-  failedTest: FailedTest | null;
+  failedTest: BiologicalTestTiming | null;
   scopeQuery: UseQueryResult<RecallScope>;
-  recall: UseMutationResult<MachineTestRead, Error, MachineTestInput>;
+  recall: UseMutationResult<MachineTestRead, Error, FailedTestInput>;
   confirmRecall(): void;
 }
 
@@ -44,7 +46,7 @@ export function useBiologicalRecall(equipmentId: string, loadId = ''): Biologica
   const formatter = useFormatter();
   const { clock } = useSession().engine;
   const openProgress = useOpenProgress();
-  const [clientId] = useState(useDevice().createUuid);
+  const sendWithClientId = useSendWithClientId();
   // The test's time decides how far back the recall reaches, so it has no default.
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
@@ -55,19 +57,19 @@ export function useBiologicalRecall(equipmentId: string, loadId = ''): Biologica
   const testedAt = isWithoutLoad && date && time ? formatter.parseLocalTime(date, time) : null;
   const isInFuture = testedAt !== null && Date.parse(testedAt) > clock.getCurrentTime();
 
-  function getFailedTest(): FailedTest | null {
+  function getFailedTest(): BiologicalTestTiming | null {
     if (!isWithoutLoad) return test ? { loadId: test } : null;
     return testedAt && !isInFuture ? { testedAt } : null;
   }
 
   const failedTest = getFailedTest();
   const scopeQuery = useBiologicalRecallScope(equipmentId, failedTest);
-  const recall = useServerMutation((body: MachineTestInput, api) =>
-    api.post('/machine-tests', { body }),
+  const recall = useServerMutation((input: FailedTestInput, api) =>
+    sendWithClientId(input, (body) => api.post('/machine-tests', { body })),
   );
   const confirmRecall = handleSubmit(({ lot, note }) =>
     recall.mutate(
-      { clientId, equipmentId, kind: 'biological', isPass: false, lot, note, ...failedTest },
+      { equipmentId, kind: 'biological', isPass: false, lot, note, ...failedTest },
       {
         onSuccess: ({ issueId }) => {
           showToast(t('recall.done'));
