@@ -19,7 +19,7 @@ import { useLatestLoads, useRecentTraces } from '@/state/traces';
 import { usePacks } from '@/state/workingSet';
 
 import { getPackName } from './packFacts';
-import { PatientSearchCard } from './patient/PatientSearchCard';
+import { PatientSearchCard, usePatientSearchForm } from './patient/PatientSearchCard';
 import { LoadRow } from './rows';
 import { useTraceLinks } from './useTraceLinks';
 
@@ -28,6 +28,7 @@ const LATEST_LOAD_COUNT = 5;
 export function TraceScreen(): ReactElement {
   const { t } = useTranslation();
   const canTracePatients = usePermission('trace_patient');
+  const patientSearchForm = usePatientSearchForm();
   const scanner = useScanFeedback();
   const { openPack } = useTraceLinks();
 
@@ -55,7 +56,7 @@ export function TraceScreen(): ReactElement {
             feedback={scanner.feedback}
           />
         }
-        leadingSide={canTracePatients && <PatientSearchCard />}
+        leadingSide={canTracePatients && <PatientSearchCard form={patientSearchForm} />}
         side={<HistoryLinks />}
       >
         <RecentTraces />

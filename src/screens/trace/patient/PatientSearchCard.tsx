@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { z } from 'zod';
 
 import { Button } from '@/components/controls/Button';
 import { Text } from '@/components/controls/Text';
@@ -13,13 +14,24 @@ import { Row, Stack } from '@/components/layout/Stack';
 
 import { patientSearchSchema } from './patientSearchSchema';
 
-export function PatientSearchCard(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { control, handleSubmit, resetField } = useForm({
+type SearchForm = UseFormReturn<
+  z.input<typeof patientSearchSchema>,
+  unknown,
+  z.output<typeof patientSearchSchema>
+>;
+
+/** The screen owns the form, because the card moves to another column when the tablet rotates. */
+export function usePatientSearchForm(): SearchForm {
+  return useForm({
     resolver: zodResolver(patientSearchSchema),
     defaultValues: { ref: '', from: '', to: '' },
   });
+}
+
+export function PatientSearchCard({ form }: { form: SearchForm }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { control, handleSubmit, resetField } = form;
   const hasDate = useWatch({ control, name: ['from', 'to'] }).some(Boolean);
   const submitSearch = handleSubmit((filters) => navigation.navigate('PatientTrace', filters));
 

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -88,6 +88,7 @@ function findFirstLoad(items: PatientUse[]): Selection | undefined {
 function Results({ query, isOnePatient }: ResultProps): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const isFocused = useIsFocused();
   const pagePadding = usePagePadding();
   const items = query.data ?? [];
   const [chosenSelection, setChosenSelection] = useState<Selection>();
@@ -126,7 +127,7 @@ function Results({ query, isOnePatient }: ResultProps): ReactElement {
         />
       </Stack>
       {selection && isWide && <OtherPacksPane load={selection.load} packs={otherPacks} />}
-      {selection && !isWide && (
+      {selection && !isWide && isFocused && (
         <OtherPacksDialog
           load={selection.load}
           packs={otherPacks}
