@@ -146,16 +146,19 @@ function Summary({
   const { t } = useTranslation();
   const { tone, title, lines } = summarizeResult(items);
   const departments = [...new Set(items.flatMap(({ use }) => use.deptName ?? []))];
-  const partialNote = query.hasMore && t('trace.patient.partial', { count: items.length });
   return (
     <Stack gap="md">
       <CachedNotice query={query} />
-      <Banner
-        // The uses that have not been loaded may include a failure.
-        tone={partialNote && tone === 'green' ? 'blue' : tone}
-        title={title}
-        message={[...lines, partialNote].filter(Boolean).join('\n')}
-      />
+      {(tone === 'red' || !query.hasMore) && (
+        <Banner tone={tone} title={title} message={lines.join('\n')} />
+      )}
+      {query.hasMore && (
+        <Banner
+          tone="blue"
+          title={t('trace.patient.partial', { count: items.length })}
+          message={t('trace.patient.partialHint')}
+        />
+      )}
       {isOnePatient && departments.length > 1 && (
         <Banner
           tone="blue"
