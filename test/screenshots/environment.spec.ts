@@ -52,7 +52,7 @@ test('rooms and alarms of the demo hospital', async ({ page }) => {
   await findButton(page, 'Save reading').click();
   await captureScreen(page, 'environment-reading-invalid');
   await closeDialog(page);
-  await findButton(page, 'Edit room').click();
+  await findButton(page, 'Edit').click();
   await captureScreen(page, 'environment-room-form');
   await findButton(page, 'Back').click();
   await findButton(page, /^Alarms/).click();
@@ -112,4 +112,20 @@ test('a new center, a dense chart and gateways', async ({ page, emptyCenter }) =
   await captureScreen(page, 'environment-gateway-key');
   await findButton(page, 'I have copied the key').click();
   await captureScreen(page, 'environment-gateways');
+});
+
+test('a silent sensor, for an operator', async ({ page }) => {
+  // A real silence takes an hour, so the demo's alarm is rewritten as one.
+  await page.route(/\/sync\?/, async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    for (const alarm of json.changes.alarms) {
+      Object.assign(alarm, { kind: 'sensor_silent', level: 'warning', metric: null, value: null });
+    }
+    await route.fulfill({ response, json });
+  });
+  await signInToDemo(page, 'decon');
+  await findButton(page, /open alarm/).click();
+  await captureScreen(page, 'environment-alarms-silent');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });

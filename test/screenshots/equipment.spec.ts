@@ -61,3 +61,16 @@ test('a new center', async ({ page, emptyCenter }) => {
   await findButton(page, 'Return to service').waitFor();
   await captureScreen(page, 'equipment-list-out-of-service', ['tablet']);
 });
+
+test('a sterilizer after a failed biological test', async ({ page, emptyCenter }) => {
+  const sterilizer = await emptyCenter.addEquipment('sterilizer');
+  await emptyCenter.recordMachineTest(sterilizer, 'biological', false, { lot: 'BI-2701-A' });
+  await emptyCenter.recordMachineTest(sterilizer, 'biological', true, { lot: 'BI-2701-A' });
+  await signIn(page, emptyCenter.admin);
+  await openSection(page, 'Equipment');
+  await findText(page, 'No loads yet').waitFor();
+  await captureScreen(page, 'equipment-list-biological-failure');
+  await page.context().setOffline(true);
+  await findText(page, /^Shown offline/).waitFor({ timeout: 45_000 });
+  await captureScreen(page, 'equipment-list-offline', ['tablet']);
+});

@@ -70,7 +70,7 @@ def schedule_retry(mail: OutboxMail, error: Exception) -> None:
     delay = FIRST_RETRY_DELAY * 2 ** min(mail.attempt_count, MAX_RETRY_DOUBLINGS)
     mail.attempt_count += 1
     mail.next_attempt_at = get_current_time() + delay
-    logger.warning("Attempt %d to send mail %s failed: %s", mail.attempt_count, mail.id, error)
+    logger.warning("Attempt %d to send mail %s failed", mail.attempt_count, mail.id, exc_info=error)
 
 
 def send_mail(mail: OutboxMail) -> None:

@@ -53,7 +53,7 @@ export function RoomDetail({ room }: { room: RoomRead }): ReactElement {
           </Stack>
           <StatusChip status={getRoomStatus(room, now)} />
         </Row>
-        <Row role="tablist" gap="sm" align="stretch" isWrapping>
+        <Row role="tablist" gap={isWide ? 'sm' : 'xs'} align="stretch" isWrapping>
           {METRICS.map((metric) => (
             <Touchable
               key={metric}
@@ -62,7 +62,7 @@ export function RoomDetail({ room }: { room: RoomRead }): ReactElement {
               onPress={() => setSelectedMetric(metric)}
               style={[
                 styles.tab,
-                { padding: isWide ? spacing.md : spacing.sm, borderColor: colors.divider },
+                { padding: isWide ? spacing.md : 6, borderColor: colors.divider },
                 metric === selectedMetric && {
                   borderColor: colors.selection,
                   backgroundColor: colors.panel,
@@ -103,7 +103,7 @@ function RoomActions({ room }: { room: RoomRead }): ReactElement {
       )}
       <Button
         icon="pencil-outline"
-        label={t('environment.room.edit')}
+        label={t('common.edit')}
         onPress={() => navigation.navigate('RoomForm', { room })}
         style={styles.action}
       />

@@ -14,7 +14,7 @@ import type { EquipmentRead } from '@/generated/api';
 import { usePermission } from '@/security/useSession';
 import { useFormatter } from '@/state/formatter';
 import { radius, spacing } from '@/theme/tokens';
-import { useTheme } from '@/theme/useTheme';
+import { useIsWide, useTheme } from '@/theme/useTheme';
 
 import { KIND_APPEARANCES } from './kinds';
 import { ReturnToServiceDialog, TakeOutDialog } from './serviceDialogs';
@@ -38,7 +38,7 @@ export function SummaryCard({ equipment }: { equipment: EquipmentRead }): ReactE
         </Stack>
         <EquipmentStateChip equipment={equipment} />
       </Row>
-      <Row gap="sm" align="stretch" isWrapping>
+      <Row gap="xs" align="stretch" isWrapping>
         {(kind === 'washer' || kind === 'sterilizer') && (
           <Figure
             label={t('equipment.figures.cycles')}
@@ -61,8 +61,15 @@ export function SummaryCard({ equipment }: { equipment: EquipmentRead }): ReactE
 
 function Figure({ label, value }: { label: string; value: string }): ReactElement {
   const { colors } = useTheme();
+  const isWide = useIsWide();
   return (
-    <Stack gap="none" style={[styles.figure, { backgroundColor: colors.panel }]}>
+    <Stack
+      gap="none"
+      style={[
+        styles.figure,
+        { padding: isWide ? spacing.md : spacing.sm, backgroundColor: colors.panel },
+      ]}
+    >
       <Text variant="small">{label}</Text>
       <Text variant="heading" color="heading">
         {value}
@@ -102,6 +109,6 @@ function ServiceActions({ equipment }: { equipment: EquipmentRead }): ReactEleme
 
 const styles = StyleSheet.create({
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
-  figure: { flexGrow: 1, padding: spacing.md, borderRadius: radius.control },
+  figure: { flexGrow: 1, borderRadius: radius.control },
   action: { flexGrow: 1 },
 });
