@@ -131,6 +131,21 @@ test('a set restricted to pre-vacuum is refused at the scan of a gravity load', 
   await expect(findButton(page, 'Start load')).toBeDisabled();
 });
 
+test('a photo of the printout is stored with the released load', async ({ page, center }) => {
+  await openRelease(page, center, await center.addPackedPacks());
+  const [{ id }] = (await center.readWorkingSet()).loads;
+
+  await enterPassingRelease(page);
+  await findButton(page, 'Photo').click();
+  await findButton(page, 'Take photo').click();
+  await findButton(page, 'Release 1 pack as sterile').click();
+
+  await expect(findText(page, 'Sterile', { exact: true })).toBeVisible();
+  await expect
+    .poll(() => center.api.get('/loads/{load_id}', { path: { load_id: id } }))
+    .toMatchObject({ result: 'pass', media: [{ kind: 'photo' }] });
+});
+
 test('a started load offers a sticker for each pack', async ({ page, center }) => {
   const packs = await center.addPackedPacks(2);
   await signInWithSterilizer(page, center);

@@ -128,7 +128,10 @@ test('Sterilize in a new center', async ({ page, center }) => {
   await startLoad(page);
   await captureScreen(page, 'loads-sterilize-started');
 
-  await findButton(page, /Print load stickers/).click();
+  await openRunningLoad(page);
+  await captureScreen(page, 'loads-release-early', ['tablet']);
+
+  await findButton(page, 'Print load stickers').click();
   const { html } = await waitForDocument(page);
   await page.setContent(html);
   await page.locator('section').first().screenshot({ path: 'screenshots/loads-sticker.png' });

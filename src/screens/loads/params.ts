@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import { requireNumber } from '@/domain/fields';
 import { joinDetails } from '@/domain/formatter';
 import { getLimitRange, type MeasuredParam } from '@/domain/loads';
+import { formatParamUnit } from '@/domain/loadText';
 import type { ProgramLimits, ProgramMethod, ProgramRead } from '@/generated/api';
 import { LIMITS } from '@/generated/rules';
 import { i18n } from '@/locales/i18n';
@@ -37,7 +38,7 @@ export function formatLimit(limits: ProgramLimits, name: MeasuredParam): string 
   const { min, max } = getLimitRange(limits, name);
   if (min === null && max === null) return '';
   const range = min === null ? `≤ ${max}` : max === null ? `≥ ${min}` : `${min}–${max}`;
-  return name === 'a0' ? `A0 ${range}` : `${range} ${getParamUnit(name)}`;
+  return name === 'a0' ? `A0 ${range}` : formatParamUnit(name, range);
 }
 
 export function formatLimits({ method, limits }: Pick<ProgramRead, 'method' | 'limits'>): string {

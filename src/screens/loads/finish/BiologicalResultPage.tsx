@@ -1,9 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useIsMutating } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/controls/Text';
 import { Banner } from '@/components/feedback/Banner';
+import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { Card } from '@/components/layout/Card';
 import { PageLayout } from '@/components/layout/PageLayout';
 import type { LoadRead } from '@/generated/api';
@@ -21,6 +23,7 @@ export function BiologicalResultPage({ load }: { load: LoadRead }): ReactElement
     { equipmentId: load.equipmentId ?? '', kind: 'biological', timing: 'load', loadId: load.id },
     () => navigation.dispatch(StackActions.replace('LoadDetail', { loadId: load.id })),
   );
+  const isSaving = useIsMutating() > 0;
   const count = packs.filter((pack) => pack.status === 'packed').length;
   return (
     <PageLayout
@@ -38,6 +41,7 @@ export function BiologicalResultPage({ load }: { load: LoadRead }): ReactElement
         <Text variant="overline">{t('loads.indicator.biologicalResult')}</Text>
         <TestResultFields test={test} />
       </Card>
+      <DiscardGuard hasChanges={test.values.result !== '' && !isSaving} />
     </PageLayout>
   );
 }

@@ -62,7 +62,7 @@ export function FinishLoadScreen({ route }: ScreenProps<'FinishLoad'>): ReactEle
             />
           )}
           <HeaderAction
-            icon="stop-circle-outline"
+            icon="close-octagon-outline"
             label={t('loads.abort.action')}
             onPress={() => setIsAborting(true)}
           />

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
-import { Chip } from '@/components/controls/Chip';
+import { CheckMark } from '@/components/controls/CheckboxField';
 import { Text } from '@/components/controls/Text';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { Card, CardHeader, DetailRow } from '@/components/layout/Card';
@@ -87,7 +87,8 @@ export function LoadPacksCard({ packs, wetPacks }: LoadPacksCardProps): ReactEle
         pack={pack}
         tone={isWet(pack) ? 'amber' : undefined}
         isChecked={isWet(pack)}
-        trailing={isWet(pack) && <Chip tone="red" label={t('loads.finish.wet')} />}
+        leading={<CheckMark isChecked={isWet(pack)} />}
+        details={isWet(pack) ? t('loads.finish.wet') : undefined}
         onPress={() => wetPacks.onChange(isWet(pack) ? otherIds : [...otherIds, pack.id])}
       />
     );

@@ -17,6 +17,7 @@ import { Row } from '@/components/layout/Stack';
 import { IndicatorChip } from '@/components/loads/LoadChips';
 import { AttachmentField } from '@/components/media/AttachmentField';
 import { getLimitRange, isOutOfRange } from '@/domain/loads';
+import { spacing } from '@/theme/tokens';
 
 import { DateTimeFields } from '../DateTimeFields';
 import { formatLimit, getParamUnit, PARAMS_BY_METHOD } from '../params';
@@ -99,7 +100,7 @@ export function IndicatorsCard({ release: { load, form, values } }: CardProps): 
   return (
     <Card>
       <Text variant="overline">{t('loads.finish.indicators')}</Text>
-      <Row align="flex-start" isWrapping>
+      <Row align="flex-start" isWrapping style={styles.indicators}>
         <FormChoiceField
           control={control}
           name="chemicalResult"
@@ -216,6 +217,7 @@ export function RemarksCard({ release }: CardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  indicators: { columnGap: spacing.xxl },
   field: { flexGrow: 1, flexBasis: 130 },
   wideField: { flexGrow: 2, flexBasis: 240 },
 });

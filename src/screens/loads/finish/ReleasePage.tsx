@@ -1,12 +1,15 @@
+import { useIsMutating } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MainAction } from '@/components/controls/MainAction';
 import { Text } from '@/components/controls/Text';
 import { Banner } from '@/components/feedback/Banner';
+import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { Dialog } from '@/components/layout/Dialog';
 import { PageLayout } from '@/components/layout/PageLayout';
 import type { LoadRead } from '@/generated/api';
+import { useIsWide } from '@/theme/useTheme';
 
 import { BiologicalRecallDialog } from '../BiologicalRecallDialog';
 import { FieldErrorNotice } from '../FieldErrorNotice';
@@ -20,21 +23,26 @@ export function ReleasePage({ load }: { load: LoadRead }): ReactElement {
   const release = useRelease(load);
   const { form, values, verdict, unconfirmedFailure } = release;
   const isSterilizer = load.kind === 'sterilize';
+  const isWide = useIsWide();
+  const isSaving = useIsMutating() > 0;
+  const earlyReleaseCard = verdict.isEarly && <EarlyReleaseCard release={release} />;
   const wetPacks = {
     ids: values.wetPackIds,
     onChange: (ids: string[]) => form.setValue('wetPackIds', ids),
   };
   return (
     <PageLayout
-      leadingSide={<LoadSummaryCard load={load} />}
+      leadingSide={<><LoadSummaryCard load={load} />{isWide && earlyReleaseCard}</>}
       side={<LoadPacksCard packs={release.packs} wetPacks={isSterilizer ? wetPacks : undefined} />}
       footer={<ReleaseAction release={release} />}
     >
       <ReachedValuesCard release={release} />
       {isSterilizer && <IndicatorsCard release={release} />}
-      {verdict.needsEarlyReason && <EarlyReleaseCard release={release} />}
+      {!isWide && earlyReleaseCard}
       <RemarksCard release={release} />
       {unconfirmedFailure && <FailureDialog release={release} request={unconfirmedFailure} />}
+      {/* Every other field is kept as a draft. */}
+      <DiscardGuard hasChanges={release.photos.length > 0 && !isSaving} />
     </PageLayout>
   );
 }

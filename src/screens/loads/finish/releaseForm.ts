@@ -49,7 +49,8 @@ export interface ReleaseVerdict {
   missedLimits: MeasuredParam[];
   failedIndicators: IndicatorName[];
   needsNote: boolean;
-  needsEarlyReason: boolean;
+  /** The hold time has not passed since the start. Only a failure then needs no reason. */
+  isEarly: boolean;
 }
 
 const INDICATOR_NAMES = ['chemicalResult', 'vacuumResult', 'biologicalResult'] as const;
@@ -99,7 +100,7 @@ export function getVerdict(load: LoadRead, values: ReleaseValues, clock: Clock):
     missedLimits,
     failedIndicators,
     needsNote: isFailedByOperator && !hasRecordedCause,
-    needsEarlyReason: !isFailed && isEarlyRelease(load, getEndTime(load, values, clock)),
+    isEarly: isEarlyRelease(load, getEndTime(load, values, clock)),
   };
 }
 
@@ -133,7 +134,7 @@ export function buildReleaseSchema(
         biologicalResult: requireIf(needsBiologicalChoice(load) && !isFailed, requireChoice()),
         biologicalLot: requireIf(biPass !== null, requireText(LIMITS.maxCodeLength)),
         note: verdict.needsNote ? noteField : allowText(LIMITS.maxNoteLength),
-        earlyReason: requireIf(verdict.needsEarlyReason, noteField),
+        earlyReason: requireIf(verdict.isEarly && !isFailed, noteField),
         endTime: requireIf(isLate, requirePastTime(values.endDate, clock, load.startedAt)),
         lateReason: requireIf(isLate, noteField),
       })

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/controls/Icon';
 import { Text } from '@/components/controls/Text';
@@ -12,41 +12,56 @@ import { LoadPhaseChip } from '@/components/loads/LoadPhaseChip';
 import type { LoadRead } from '@/generated/api';
 import { useLoadName } from '@/state/loads';
 import { spacing } from '@/theme/tokens';
+import { useIsWide } from '@/theme/useTheme';
 
-/** The station's loads that have no result yet. Each opens the screen that finishes it. */
-export function OpenLoads({ loads }: { loads: readonly LoadRead[] }): ReactElement | null {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
+/** The station's loads that have no result yet: a strip of cards on a tablet, rows on a phone. */
+export function OpenLoads({ loads }: { loads: readonly LoadRead[] }): ReactElement {
+  const label = useTranslation().t('loads.station.openLoads');
   const cardStyle = useCardStyle();
-  const getLoadName = useLoadName();
-  if (loads.length === 0) return null;
+  if (!useIsWide()) {
+    return (
+      <Stack gap="md" aria-label={label}>
+        {loads.map((load) => (
+          <OpenLoad key={load.id} load={load} />
+        ))}
+      </Stack>
+    );
+  }
   return (
     <ScrollView
       horizontal
-      aria-label={t('loads.station.openLoads')}
+      aria-label={label}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
       contentContainerStyle={styles.cards}
     >
       {loads.map((load) => (
-        <Touchable
-          key={load.id}
-          onPress={() => navigation.navigate('FinishLoad', { loadId: load.id })}
-          style={[cardStyle, styles.card]}
-        >
-          <Stack gap="xs" style={styles.texts}>
-            <Text variant="smallStrong" numberOfLines={1} style={styles.name}>
-              {getLoadName(load)}
-            </Text>
-            <Row gap="sm">
-              <LoadPhaseChip load={load} />
-              <Text variant="small">{t('common.packCount', { count: load.packCount })}</Text>
-            </Row>
-          </Stack>
-          <Icon name="chevron-right" />
-        </Touchable>
+        <OpenLoad key={load.id} load={load} style={[cardStyle, styles.card]} />
       ))}
     </ScrollView>
+  );
+}
+
+function OpenLoad({ load, style }: { load: LoadRead; style?: StyleProp<ViewStyle> }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const getLoadName = useLoadName();
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('FinishLoad', { loadId: load.id })}
+      style={[styles.load, style]}
+    >
+      <Stack gap="xs" style={styles.texts}>
+        <Text variant="smallStrong" numberOfLines={1}>
+          {getLoadName(load)}
+        </Text>
+        <Row gap="sm" isWrapping>
+          <LoadPhaseChip load={load} />
+          <Text variant="small">{t('common.packCount', { count: load.packCount })}</Text>
+        </Row>
+      </Stack>
+      <Icon name="chevron-right" />
+    </Touchable>
   );
 }
 
@@ -55,13 +70,11 @@ const styles = StyleSheet.create({
   cards: { flexGrow: 1, gap: spacing.md },
   card: {
     flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
+    maxWidth: 420,
     paddingVertical: spacing.sm,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },
-  texts: { flexGrow: 1 },
-  name: { maxWidth: 260 },
+  load: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -52,12 +52,9 @@ function StationScreen({ kind }: { kind: LoadKind }): ReactElement {
   const section = kind === 'wash' ? 'Wash' : 'Sterilize';
   const testedMachine = startForm.machine ?? startForm.machines[0];
   const waitingCount = list.waitingPacks.length;
-  const waitingText = t(
-    list.packs.length > 0 ? 'loads.station.moreWaiting' : 'loads.station.waiting',
-    {
-      count: waitingCount,
-    },
-  );
+  const waitingKey = list.packs.length > 0 ? 'loads.station.moreWaiting' : 'loads.station.waiting';
+  const waitingText = waitingCount > 0 && t(waitingKey, { count: waitingCount });
+  const openLoads = startForm.openLoads.length > 0 && <OpenLoads loads={startForm.openLoads} />;
   return (
     <Screen
       title={isWide ? t(`loads.${kind}.title`) : t(`terms.section.${section}`)}
@@ -82,7 +79,7 @@ function StationScreen({ kind }: { kind: LoadKind }): ReactElement {
       <ListLayout
         top={
           <>
-            <OpenLoads loads={startForm.openLoads} />
+            {isWide && openLoads}
             <ScanField
               placeholder={t(isWide ? 'loads.station.scanPrompt' : 'scan.prompt')}
               onScan={list.scanCode}
@@ -90,6 +87,7 @@ function StationScreen({ kind }: { kind: LoadKind }): ReactElement {
             />
           </>
         }
+        leadingForm={!isWide && openLoads}
         header={<ScannedPacksHeader list={list} title={t('loads.station.packs')} />}
         items={list.packs}
         getKey={(pack) => pack.id}
