@@ -24,7 +24,6 @@ export type RouteParams = {
   FinishLoad: { loadId: string };
   MachineTest: { equipmentId: string; loadId?: string };
   Programs: undefined;
-  ProgramForm: { programId: string } | undefined;
 
   ReportUse: undefined;
   Trace: undefined;

@@ -13,11 +13,6 @@ export const MACHINE_KINDS = { wash: 'washer', sterilize: 'sterilizer' } as cons
 const RECENT_TEST_COUNT = 6;
 const RECENT_LOAD_COUNT = 100;
 
-export interface BiologicalTestTiming {
-  loadId?: string;
-  testedAt?: string;
-}
-
 export function useMachines(kind: LoadKind): EquipmentRead[] {
   return useActiveRecords('equipment').filter((machine) => machine.kind === MACHINE_KINDS[kind]);
 }

@@ -2,8 +2,10 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { FollowUpList, RecallProgress, RecallScope } from '@/generated/api';
 
-import type { BiologicalTestTiming } from './loads';
 import { useApi } from './mutations';
+
+/** The failed test is that of a load, or was run without one: at `testedAt`, or else just now. */
+export type FailedTest = { loadId: string } | { testedAt?: string };
 
 /** A scope is confirmed as it stands, so an outdated one is never shown from the cache. */
 const SCOPE_OPTIONS = { gcTime: 0, meta: { isLive: true } };
@@ -19,7 +21,7 @@ export function useLoadRecallScope(loadId: string): UseQueryResult<RecallScope> 
 
 export function useBiologicalRecallScope(
   equipmentId: string,
-  timing: BiologicalTestTiming | null,
+  timing: FailedTest | null,
 ): UseQueryResult<RecallScope> {
   const api = useApi();
   return useQuery({

@@ -36,7 +36,7 @@ test('machines on Home, and Wash', async ({ page }) => {
   await pickWaitingPacks(page, 4);
   await selectOption(page, 'Program', 'Wash, instruments');
   await chooseOption(page, 'Washer', 'Washer 2');
-  await captureScreen(page, 'loads-wash-filled');
+  await captureScreen(page, 'loads-wash-filled', ['tablet', 'phone-dark']);
   await openRunningLoad(page);
   await captureScreen(page, 'loads-finish-wash');
   await findButton(page, 'Abort load').click();

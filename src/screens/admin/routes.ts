@@ -5,6 +5,7 @@ import { AdminScreen } from './AdminScreen';
 import { AuditLogScreen } from './audit/AuditLogScreen';
 import { DepartmentsScreen } from './departments/DepartmentsScreen';
 import { MaterialsScreen } from './materials/MaterialsScreen';
+import { ProgramsScreen } from './programs/ProgramsScreen';
 import { CenterSettingsScreen } from './settings/CenterSettingsScreen';
 import { TemplateFormScreen } from './templates/TemplateFormScreen';
 import { TemplatesScreen } from './templates/TemplatesScreen';
@@ -17,6 +18,7 @@ export const adminRoutes: RouteDefinition[] = [
   { name: 'Users', component: UsersScreen, permissions },
   { name: 'Departments', component: DepartmentsScreen, permissions },
   { name: 'Materials', component: MaterialsScreen, permissions },
+  { name: 'Programs', component: ProgramsScreen, permissions },
   { name: 'Templates', component: TemplatesScreen, permissions },
   { name: 'TemplateForm', component: TemplateFormScreen, permissions },
   { name: 'CenterSettings', component: CenterSettingsScreen, permissions },

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AlarmStrip } from '@/components/alarms/AlarmStrip';
 import { Banner } from '@/components/feedback/Banner';
 import { Row } from '@/components/layout/Stack';
+import { getLoadPhase } from '@/domain/loads';
 import { NEAR_EXPIRY_DAYS } from '@/domain/packs';
 import { usePermission } from '@/security/useSession';
 import { useSyncSummary } from '@/state/syncStatus';
@@ -23,7 +24,7 @@ export function Notices({ counts }: { counts: StationCounts }): ReactElement {
   const canSterilize = usePermission('sterilize');
   const canDispatch = usePermission('dispatch');
   const finishedLoads = [...useCollection('loads').values()].filter(
-    (load) => load.kind === 'sterilize' && !load.endedAt && Date.parse(load.expectedEndAt) <= now,
+    (load) => load.kind === 'sterilize' && getLoadPhase(load, now) === 'awaiting_release',
   );
   const centerRefusalCount = useCollection('refusedEvents').size;
   const { refusedCount } = useSyncSummary();

@@ -6,12 +6,11 @@ import { Banner } from '@/components/feedback/Banner';
 import { QueryPlaceholder } from '@/components/feedback/QueryState';
 import { Dialog } from '@/components/layout/Dialog';
 import { RecallScopeSummary } from '@/components/recall/RecallScopeSummary';
-import type { BiologicalTestTiming } from '@/state/loads';
-import { useBiologicalRecallScope } from '@/state/recalls';
+import { type FailedTest, useBiologicalRecallScope } from '@/state/recalls';
 
 interface BiologicalRecallDialogProps {
   equipmentId: string;
-  timing: BiologicalTestTiming;
+  failedTest: FailedTest;
   mutation: { isPending: boolean; error: unknown };
   onConfirm(): void;
   onClose(): void;
@@ -19,9 +18,9 @@ interface BiologicalRecallDialogProps {
 
 /** Shows what a failed biological result would recall. It can be confirmed only after that. */
 export function BiologicalRecallDialog(props: BiologicalRecallDialogProps): ReactElement {
-  const { equipmentId, timing, mutation, onConfirm, onClose } = props;
+  const { equipmentId, failedTest, mutation, onConfirm, onClose } = props;
   const { t } = useTranslation();
-  const scope = useBiologicalRecallScope(equipmentId, timing);
+  const scope = useBiologicalRecallScope(equipmentId, failedTest);
   return (
     <Dialog
       title={t('loads.recall.title')}

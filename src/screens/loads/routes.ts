@@ -2,8 +2,6 @@ import type { RouteDefinition } from '@/config/routes';
 
 import { FinishLoadScreen } from './finish/FinishLoadScreen';
 import { MachineTestScreen } from './machineTest/MachineTestScreen';
-import { ProgramFormScreen } from './programs/ProgramFormScreen';
-import { ProgramsScreen } from './programs/ProgramsScreen';
 import { SterilizeScreen, WashScreen } from './station/StationScreen';
 
 export const loadsRoutes: RouteDefinition[] = [
@@ -11,6 +9,4 @@ export const loadsRoutes: RouteDefinition[] = [
   { name: 'Sterilize', component: SterilizeScreen, permissions: ['sterilize'] },
   { name: 'FinishLoad', component: FinishLoadScreen, permissions: ['wash', 'sterilize'] },
   { name: 'MachineTest', component: MachineTestScreen, permissions: ['sterilize'] },
-  { name: 'Programs', component: ProgramsScreen, permissions: ['administer'] },
-  { name: 'ProgramForm', component: ProgramFormScreen, permissions: ['administer'] },
 ];

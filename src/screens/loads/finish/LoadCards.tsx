@@ -10,12 +10,13 @@ import { PickerDialog } from '@/components/layout/PickerDialog';
 import { Row } from '@/components/layout/Stack';
 import { LoadPhaseChip } from '@/components/loads/LoadPhaseChip';
 import { PackRow, PackStatusChip } from '@/components/packs/PackRow';
+import { joinDetails } from '@/domain/formatter';
 import { getLoadPhase, getLoadProgress } from '@/domain/loads';
 import { formatLoadParams } from '@/domain/loadText';
 import type { LoadRead, PackRead } from '@/generated/api';
 import { useFormatter } from '@/state/formatter';
 import { useCurrentTime } from '@/state/time';
-import { useCollection, usePacks } from '@/state/workingSet';
+import { usePacks, useStaffName } from '@/state/workingSet';
 
 const PREVIEW_PACK_COUNT = 5;
 
@@ -31,7 +32,7 @@ export function LoadSummaryCard({ load }: { load: LoadRead }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const now = useCurrentTime();
-  const operator = useCollection('staff').get(load.startedBy);
+  const getStaffName = useStaffName();
   const paramsText = formatLoadParams(load.reachedParams ?? load.params, formatter);
   return (
     <Card>
@@ -43,7 +44,7 @@ export function LoadSummaryCard({ load }: { load: LoadRead }): ReactElement {
         <ProgressBar fraction={getLoadProgress(load, now)} />
       )}
       <DetailRow label={t('loads.finish.started')}>
-        {`${formatter.formatRecentTime(load.startedAt, now)} · ${operator?.displayName ?? ''}`}
+        {joinDetails(formatter.formatRecentTime(load.startedAt, now), getStaffName(load.startedBy))}
       </DetailRow>
       {load.endedAt && (
         <DetailRow label={t('loads.finish.ended')}>

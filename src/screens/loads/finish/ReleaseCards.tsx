@@ -16,11 +16,11 @@ import { Card, DetailRow } from '@/components/layout/Card';
 import { Row } from '@/components/layout/Stack';
 import { IndicatorChip } from '@/components/loads/LoadChips';
 import { AttachmentField } from '@/components/media/AttachmentField';
+import { formatLimit, getParamUnit, PARAMS_BY_METHOD } from '@/domain/loadParams';
 import { getLimitRange, isOutOfRange } from '@/domain/loads';
 import { spacing } from '@/theme/tokens';
 
 import { DateTimeFields } from '../DateTimeFields';
-import { formatLimit, getParamUnit, PARAMS_BY_METHOD } from '../params';
 import { listResultOptions, parseResult } from '../resultOptions';
 import type { Release } from './useRelease';
 

@@ -8,12 +8,12 @@ import { Banner } from '@/components/feedback/Banner';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { Dialog } from '@/components/layout/Dialog';
 import { PageLayout } from '@/components/layout/PageLayout';
+import { formatLimit } from '@/domain/loadParams';
 import type { LoadRead } from '@/generated/api';
 import { useIsWide } from '@/theme/useTheme';
 
 import { BiologicalRecallDialog } from '../BiologicalRecallDialog';
 import { FieldErrorNotice } from '../FieldErrorNotice';
-import { formatLimit } from '../params';
 import { LoadPacksCard, LoadSummaryCard } from './LoadCards';
 import { EarlyReleaseCard, IndicatorsCard, ReachedValuesCard, RemarksCard } from './ReleaseCards';
 import type { ReleaseRequest } from './releaseForm';
@@ -32,7 +32,12 @@ export function ReleasePage({ load }: { load: LoadRead }): ReactElement {
   };
   return (
     <PageLayout
-      leadingSide={<><LoadSummaryCard load={load} />{isWide && earlyReleaseCard}</>}
+      leadingSide={
+        <>
+          <LoadSummaryCard load={load} />
+          {isWide && earlyReleaseCard}
+        </>
+      }
       side={<LoadPacksCard packs={release.packs} wetPacks={isSterilizer ? wetPacks : undefined} />}
       footer={<ReleaseAction release={release} />}
     >
@@ -83,7 +88,7 @@ function FailureDialog({ release, request }: FailureDialogProps): ReactElement {
     return (
       <BiologicalRecallDialog
         equipmentId={load.equipmentId}
-        timing={{ loadId: load.id }}
+        failedTest={{ loadId: load.id }}
         mutation={mutation}
         onConfirm={confirmFailure}
         onClose={cancelFailure}

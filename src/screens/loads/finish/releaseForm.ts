@@ -8,12 +8,12 @@ import {
   requireText,
   selectSchema,
 } from '@/domain/fields';
+import { PARAMS_BY_METHOD, requireParam } from '@/domain/loadParams';
 import { isEarlyRelease, listMissedLimits, type MeasuredParam } from '@/domain/loads';
 import type { LoadParams, LoadRead, LoadRelease } from '@/generated/api';
 import { LIMITS } from '@/generated/rules';
 import { i18n } from '@/locales/i18n';
 
-import { PARAMS_BY_METHOD, requireParam } from '../params';
 import { type Clock, readTime, requirePastTime } from '../pastTime';
 import { parseResult } from '../resultOptions';
 

@@ -58,7 +58,11 @@ export function TestAction({ test, passLabel }: TestActionProps): ReactElement {
       {failure && (
         <BiologicalRecallDialog
           equipmentId={failure.equipmentId}
-          timing={{ loadId: failure.loadId ?? undefined, testedAt: failure.testedAt ?? undefined }}
+          failedTest={
+            failure.loadId
+              ? { loadId: failure.loadId }
+              : { testedAt: failure.testedAt ?? undefined }
+          }
           mutation={mutation}
           onConfirm={() => test.saveTest(failure)}
           onClose={test.cancelFailure}

@@ -12,7 +12,7 @@ import { joinDetails } from '@/domain/formatter';
 import type { MachineTestRead } from '@/generated/api';
 import { useFormatter } from '@/state/formatter';
 import { useMachineTests } from '@/state/loads';
-import { useCollection } from '@/state/workingSet';
+import { useStaffName } from '@/state/workingSet';
 
 export function TestHistoryCard({ equipmentId }: { equipmentId: string }): ReactElement {
   const { t } = useTranslation();
@@ -44,14 +44,14 @@ function TestRow({ test }: { test: MachineTestRead }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const operator = useCollection('staff').get(test.userId);
+  const getStaffName = useStaffName();
   const { loadId } = test;
   return (
     <ListRow
       title={t(`loads.test.kind.${test.kind}`)}
       subtitle={joinDetails(
         formatter.formatDateTime(test.testedAt),
-        operator?.displayName,
+        getStaffName(test.userId),
         test.lot,
         test.note,
       )}

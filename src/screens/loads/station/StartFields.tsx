@@ -14,12 +14,12 @@ import {
 } from '@/components/forms/FormFields';
 import { Row, Stack } from '@/components/layout/Stack';
 import { BIOLOGICAL_TEST_INTERVAL_DAYS, needsBiologicalTest } from '@/domain/equipment';
+import { formatLimits, getParamUnit, STEAM_PARAMS } from '@/domain/loadParams';
 import { holdsImplant } from '@/domain/loads';
 import type { PackRead } from '@/generated/api';
 import { useCollection } from '@/state/workingSet';
 
 import { DateTimeFields } from '../DateTimeFields';
-import { formatLimits, getParamUnit, STEAM_PARAMS } from '../params';
 import { listResultOptions } from '../resultOptions';
 import type { StartForm } from './useStartForm';
 

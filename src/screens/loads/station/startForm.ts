@@ -7,12 +7,12 @@ import {
   requireText,
   selectSchema,
 } from '@/domain/fields';
+import { requireParam } from '@/domain/loadParams';
 import { findOccupyingLoad, getVacuumResult } from '@/domain/machines';
 import type { EquipmentRead, LoadRead, LoadStart, ProgramRead } from '@/generated/api';
 import { LIMITS } from '@/generated/rules';
 import { i18n } from '@/locales/i18n';
 
-import { requireParam } from '../params';
 import { type Clock, readTime, requirePastTime } from '../pastTime';
 import { parseResult } from '../resultOptions';
 

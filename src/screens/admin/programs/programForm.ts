@@ -8,11 +8,10 @@ import {
   requireText,
   selectSchema,
 } from '@/domain/fields';
+import { PARAM_RULES, requireParam } from '@/domain/loadParams';
 import type { ProgramInput, ProgramMethod, ProgramRead } from '@/generated/api';
 import { LIMITS } from '@/generated/rules';
 import { i18n } from '@/locales/i18n';
-
-import { PARAM_RULES, requireParam } from '../params';
 
 export const PROGRAM_METHODS = ['machine_wash', 'manual_wash', 'pre_vacuum', 'gravity'] as const;
 

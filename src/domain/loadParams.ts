@@ -1,13 +1,14 @@
 /** The measured values of a cycle: their fields, units and limits in words. */
 import type { z } from 'zod';
 
-import { requireNumber } from '@/domain/fields';
-import { joinDetails } from '@/domain/formatter';
-import { getLimitRange, type MeasuredParam } from '@/domain/loads';
-import { formatParamUnit } from '@/domain/loadText';
 import type { ProgramLimits, ProgramMethod, ProgramRead } from '@/generated/api';
 import { LIMITS } from '@/generated/rules';
 import { i18n } from '@/locales/i18n';
+
+import { requireNumber } from './fields';
+import { joinDetails } from './formatter';
+import { getLimitRange, type MeasuredParam } from './loads';
+import { formatParamUnit } from './loadText';
 
 export const STEAM_PARAMS = ['tempC', 'holdMin', 'pressureKPa'] as const;
 
