@@ -239,6 +239,7 @@ export const en = {
     new: 'New program',
     save: 'Save program',
     manualSummary: 'Records the disinfectant and contact time',
+    defaultsTitle: 'Check the default limits',
     defaultsNotice:
       'The first programs are designed around WS 310. Check their limits against your own standard and the instructions of your machines.',
     method: 'Method',
@@ -502,6 +503,7 @@ export const zh: Translation<typeof en> = {
     new: '新建程序',
     save: '保存程序',
     manualSummary: '记录消毒剂和作用时间',
+    defaultsTitle: '请核对默认限值',
     defaultsNotice: '默认程序参照 WS 310 设计，请对照本单位规范和设备说明书核对各项限值。',
     method: '方式',
     methodHint: '保存后不能更改。',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/controls/Icon';
-import { Banner } from '@/components/feedback/Banner';
+import { EmptyState } from '@/components/feedback/EmptyState';
 import { HeaderAction } from '@/components/layout/HeaderAction';
 import { Screen } from '@/components/layout/Screen';
 import { LOAD_KIND_APPEARANCES } from '@/components/loads/LoadChips';
@@ -11,6 +11,7 @@ import { formatLimits } from '@/domain/loadParams';
 import { useCollection } from '@/state/workingSet';
 
 import { ProgramEditor } from './ProgramEditor';
+import { ADMIN_ICONS } from '../icons';
 import { RecordBrowser } from '../records/RecordBrowser';
 import { NEW_RECORD, useRecordSelection } from '../records/useRecordSelection';
 
@@ -44,7 +45,13 @@ export function ProgramsScreen(): ReactElement {
         })}
         renderEditor={(record) => <ProgramEditor program={record} selection={selection} />}
         side={
-          !selection.target && <Banner tone="blue" message={t('loads.programs.defaultsNotice')} />
+          !selection.target && (
+            <EmptyState
+              icon={ADMIN_ICONS.Programs}
+              title={t('loads.programs.defaultsTitle')}
+              message={t('loads.programs.defaultsNotice')}
+            />
+          )
         }
         // A center starts with the default programs, and none is ever deleted.
         empty={null}

@@ -18,7 +18,6 @@ import { IndicatorChip } from '@/components/loads/LoadChips';
 import { AttachmentField } from '@/components/media/AttachmentField';
 import { formatLimit, getParamUnit, PARAMS_BY_METHOD } from '@/domain/loadParams';
 import { getLimitRange, isOutOfRange } from '@/domain/loads';
-import { spacing } from '@/theme/tokens';
 
 import { DateTimeFields } from '../DateTimeFields';
 import { listResultOptions, parseResult } from '../resultOptions';
@@ -100,7 +99,7 @@ export function IndicatorsCard({ release: { load, form, values } }: CardProps): 
   return (
     <Card>
       <Text variant="overline">{t('loads.finish.indicators')}</Text>
-      <Row align="flex-start" isWrapping style={styles.indicators}>
+      <Row gap="xl" align="flex-start" isWrapping>
         <FormChoiceField
           control={control}
           name="chemicalResult"
@@ -217,7 +216,6 @@ export function RemarksCard({ release }: CardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  indicators: { columnGap: spacing.xxl },
   field: { flexGrow: 1, flexBasis: 130 },
   wideField: { flexGrow: 2, flexBasis: 240 },
 });

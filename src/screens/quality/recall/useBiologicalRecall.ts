@@ -10,9 +10,8 @@ import { LIMITS } from '@/generated/rules';
 import { useSession } from '@/security/useSession';
 import { useSendWithClientId } from '@/state/clientIds';
 import { useFormatter } from '@/state/formatter';
-import type { BiologicalTestTiming } from '@/state/loads';
 import { useServerMutation } from '@/state/mutations';
-import { useBiologicalRecallScope } from '@/state/recalls';
+import { type FailedTest, useBiologicalRecallScope } from '@/state/recalls';
 import { showToast } from '@/state/toast';
 
 import { useOpenProgress } from './scopeParts';
@@ -35,7 +34,7 @@ interface BiologicalRecallState {
   isWithoutLoad: boolean;
   isInFuture: boolean;
   /** Null until the fields identify a test. */
-  failedTest: BiologicalTestTiming | null;
+  failedTest: FailedTest | null;
   scopeQuery: UseQueryResult<RecallScope>;
   recall: UseMutationResult<MachineTestRead, Error, FailedTestInput>;
   confirmRecall(): void;
@@ -57,7 +56,7 @@ export function useBiologicalRecall(equipmentId: string, loadId = ''): Biologica
   const testedAt = isWithoutLoad && date && time ? formatter.parseLocalTime(date, time) : null;
   const isInFuture = testedAt !== null && Date.parse(testedAt) > clock.getCurrentTime();
 
-  function getFailedTest(): BiologicalTestTiming | null {
+  function getFailedTest(): FailedTest | null {
     if (!isWithoutLoad) return test ? { loadId: test } : null;
     return testedAt && !isInFuture ? { testedAt } : null;
   }
