@@ -5,8 +5,8 @@ from passlib.context import CryptContext
 
 from traymark.core.settings import get_settings
 
-password_context = CryptContext(schemes=["argon2"])
-# Each hash takes 64 MB, so a worker computes one at a time.
+password_context = CryptContext(schemes=["argon2"], argon2__memory_cost=32 * 1024, argon2__rounds=5)
+# Each hash takes 32 MiB, so a worker computes one at a time.
 hashing_lock = Lock()
 
 

@@ -4,7 +4,7 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import JSON, Select, Text, any_, bindparam, cast, func, select
+from sqlalchemy import JSON, ColumnElement, Select, Text, and_, any_, bindparam, cast, func, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from traymark.core.errors import ConflictError, CoreErrorCode, NotFoundError
@@ -21,15 +21,25 @@ def get_record(session: Session, model: type[RecordT], center_id: UUID, record_i
     return record
 
 
-@cache
-def select_by_keys(key_column: InstrumentedAttribute[Any], is_locking: bool) -> Select[Any]:
-    """Build, once for each column, the statement of `find_records`."""
-    model = key_column.class_
+def match_keys(key_column: InstrumentedAttribute[Any]) -> ColumnElement[bool]:
+    """Match the center and the keys that `build_key_parameters` supplies at execution.
+
+    The keys travel as one JSON array, so PostgreSQL keeps one plan for any number of them.
+    """
     keys = func.json_array_elements_text(cast(bindparam("keys", type_=Text), JSON))
     key_array = func.array(select(cast(keys, key_column.type)).scalar_subquery())
-    query = select(model).where(
-        model.center_id == bindparam("center_id"), key_column == any_(key_array)
+    return and_(
+        key_column.class_.center_id == bindparam("center_id"), key_column == any_(key_array)
     )
+
+
+def build_key_parameters(center_id: UUID, keys: Collection[object]) -> dict[str, object]:
+    return {"center_id": center_id, "keys": to_json(list(keys)).decode()}
+
+
+@cache
+def select_by_keys(key_column: InstrumentedAttribute[Any], is_locking: bool) -> Select[Any]:
+    query = select(key_column.class_).where(match_keys(key_column))
     return query.with_for_update() if is_locking else query
 
 
@@ -41,13 +51,10 @@ def find_records(
     *,
     is_locking: bool = False,
 ) -> Sequence[Any]:
-    """Return the center's records whose `key_column` is in `keys`, in at most one statement.
-
-    The keys travel as one JSON array, so PostgreSQL keeps one plan for any number of them.
-    """
+    """Return the center's records whose `key_column` is in `keys`, in at most one statement."""
     if not keys:
         return []
-    parameters = {"center_id": center_id, "keys": to_json(list(keys)).decode()}
+    parameters = build_key_parameters(center_id, keys)
     return session.scalars(select_by_keys(key_column, is_locking), parameters).all()
 
 

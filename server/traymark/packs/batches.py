@@ -6,12 +6,13 @@ from typing import assert_never
 from uuid import UUID
 
 from pydantic import TypeAdapter, ValidationError
+from sqlalchemy import Executable, null, select, union_all
 
 from traymark.accounts.authentication import Actor, check_permission
 from traymark.accounts.permissions import Permission
 from traymark.core.error_handlers import describe_validation_errors
 from traymark.core.errors import ApiError, CoreErrorCode, ForbiddenError
-from traymark.core.records import find_records
+from traymark.core.records import build_key_parameters, match_keys
 from traymark.core.writes import Write
 from traymark.packs.batch_context import BatchContext, load_batch_context
 from traymark.packs.distribution import apply_dispatch, apply_pack_recall, apply_use
@@ -43,6 +44,19 @@ EVENT_PERMISSIONS = {
     "used": (Permission.REPORT_USE,),
     "recalled": (Permission.MANAGE_QUALITY, Permission.COLLECT, Permission.DISPATCH),
 }
+
+KNOWN_RESULTS_QUERY: Executable = union_all(
+    select(
+        RefusedEvent.client_id,
+        RefusedEvent.outcome,
+        RefusedEvent.code,
+        RefusedEvent.detail,
+        RefusedEvent.pack_status,
+    ).where(match_keys(RefusedEvent.client_id)),
+    select(ProcessEvent.client_id, null(), null(), null(), null()).where(
+        match_keys(ProcessEvent.client_id)
+    ),
+)
 
 event_adapter: TypeAdapter[DeviceEvent] = TypeAdapter(DeviceEvent)
 
@@ -93,13 +107,15 @@ def apply_batch(
 
 def load_known_results(write: Write, client_ids: Collection[UUID]) -> dict[UUID, EventResult]:
     """A refusal overrides an event, so a held use repeats its conflict after it is applied."""
-    session, center_id = write.session, write.center_id
-    results = {
-        event.client_id: EventResult(client_id=event.client_id, outcome=EventOutcome.DUPLICATE)
-        for event in find_records(session, ProcessEvent.client_id, center_id, client_ids)
-    }
-    refusals = find_records(session, RefusedEvent.client_id, center_id, client_ids)
-    results.update((refusal.client_id, EventResult.model_validate(refusal)) for refusal in refusals)
+    parameters = build_key_parameters(write.center_id, client_ids)
+    results: dict[UUID, EventResult] = {}
+    for row in write.session.execute(KNOWN_RESULTS_QUERY, parameters):
+        if row.code is not None:
+            results[row.client_id] = EventResult.model_validate(row)
+        elif row.client_id not in results:
+            results[row.client_id] = EventResult(
+                client_id=row.client_id, outcome=EventOutcome.DUPLICATE
+            )
     return results
 
 
