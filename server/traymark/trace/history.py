@@ -5,7 +5,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from traymark.accounts.models import Center
@@ -17,6 +17,8 @@ from traymark.packs.models import Pack
 from traymark.packs.transitions import PackStatus
 from traymark.trace.load_queries import select_loads, select_pack_summaries
 from traymark.trace.load_schemas import DatedPackSummary, TracedLoad
+
+MAX_DEVICE_CLOCK_ERROR = timedelta(days=1)
 
 
 class LoadStatusFilter(StrEnum):
@@ -79,6 +81,9 @@ def list_packs(session: Session, center: Center, query: PackHistoryQuery) -> Pag
     if query.equipment_id:
         pack_ids = select(LoadPack.pack_id).join(Load, Load.id == LoadPack.load_id)
         conditions.append(Pack.id.in_(pack_ids.where(Load.equipment_id == query.equipment_id)))
+        # Without this bound, a retired machine's list would read every pack made since.
+        last_start = select(func.max(Load.started_at)).filter_by(equipment_id=query.equipment_id)
+        conditions.append(Pack.created_at <= last_start.scalar_subquery() + MAX_DEVICE_CLOCK_ERROR)
     matches = select_pack_summaries(DatedPackSummary).where(*conditions)
     statement = select_page(matches, query, Pack.created_at, Pack.id)
     rows = session.execute(statement, {"center_id": center.id})
