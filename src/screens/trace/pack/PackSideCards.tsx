@@ -7,8 +7,8 @@ import { Text } from '@/components/controls/Text';
 import { Card, CardHeader, DetailRow } from '@/components/layout/Card';
 import { Stack } from '@/components/layout/Stack';
 import { LoadStatusChip } from '@/components/loads/LoadChips';
+import { canRecallPack } from '@/domain/issues';
 import { formatLoadName, formatLoadParams, getLoadStatus } from '@/domain/loadText';
-import { getNextStatus } from '@/domain/packs';
 import type { PackTrace, TracedLoad, TracedPack } from '@/generated/api';
 import { EVENT_PERMISSIONS } from '@/generated/rules';
 import { usePermission } from '@/security/useSession';
@@ -86,8 +86,7 @@ function PackActions({ pack }: { pack: TracedPack }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: packId, barcode } = pack;
-  const isRecallable = !pack.returnedAt && getNextStatus(pack.status, 'recalled') !== undefined;
-  const canRecall = usePermission(...EVENT_PERMISSIONS.recalled) && isRecallable;
+  const canRecall = usePermission(...EVENT_PERMISSIONS.recalled) && canRecallPack(pack);
   return (
     <Stack gap="sm">
       <Button
