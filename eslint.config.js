@@ -71,6 +71,14 @@ module.exports = defineConfig([
   {
     files: ['src/**'],
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal',
+          message: 'A string outside <Text> is an error on a device, although a browser shows it.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
         ...[

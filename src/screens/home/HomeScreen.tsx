@@ -39,10 +39,8 @@ export function HomeScreen(): ReactElement {
     <Screen title={user.center.name} subtitle={isWide ? t('home.subtitle', { date }) : date}>
       <PageLayout>
         <Stack gap="none">
-          {' '}
           <Notices counts={counts} />
           <Stack>
-            {' '}
             <SetupChecklist />
             <StationTiles counts={counts} />
           </Stack>
