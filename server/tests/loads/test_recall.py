@@ -247,6 +247,16 @@ def test_biological_scope_names_the_loads_that_the_recall_reaches(center, steril
     assert (scope["recalledPackCount"], scope["quarantinedPackCount"]) == (2, 2)
 
 
+def test_recall_returns_an_archived_pack_to_the_working_set(center, passed_load, packed_packs):
+    pack = packed_packs[0]
+    center.update_record(pack, status="expired", is_in_working_set=False)
+
+    recall_load(center, passed_load)
+
+    synced_packs = center.admin.get("/sync").json()["changes"]["packs"]
+    assert pack.barcode in [synced_pack["barcode"] for synced_pack in synced_packs]
+
+
 def count_recall_statements(center, load_count):
     machine = center.add_equipment("sterilizer")
     implant_template = center.add_template(is_implant=True)

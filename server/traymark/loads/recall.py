@@ -88,6 +88,8 @@ def apply_recall(
         load_id = plan.get_latest_load_id(pack)
         values = EventValues(at=write.now, user_id=user_id, load_id=load_id, note=issue.description)
         apply_event(write, pack, EventType.RECALLED, values)
+        # An archived pack must reach the devices again, or Collect cannot record its retrieval.
+        pack.is_in_working_set = True
     for load in plan.recalled_loads:
         load.recalled_at = write.now
         load.recall_issue_id = issue.id
