@@ -14,20 +14,26 @@ const MAX_VISIBLE_ROWS = 7;
 const MIN_VISIBLE_ROWS = 3;
 const ROW_HEIGHT = 62;
 
-interface PickerDialogProps<Item> {
-  title: string;
+interface PickerListProps<Item> {
   items: readonly Item[];
   getKey(item: Item): string;
   getSearchText(item: Item): string;
   renderItem(item: Item): ReactElement;
-  onClose(): void;
   emptyTitle?: string;
+}
+
+interface PickerDialogProps<Item> extends PickerListProps<Item> {
+  title: string;
+  onClose(): void;
   footer?: ReactNode;
 }
 
-/** A list to pick from, with a search field once it is too long to see at a glance. */
-export function PickerDialog<Item>(props: PickerDialogProps<Item>): ReactElement {
-  const { title, items, getKey, getSearchText, renderItem, onClose, emptyTitle, footer } = props;
+/**
+ * Holds the query inside the dialog's portal. A value from outside reaches the input one render
+ * late, which on a device moves the cursor and cancels the composition of Chinese text.
+ */
+function PickerList<Item>(props: PickerListProps<Item>): ReactElement {
+  const { items, getKey, getSearchText, renderItem, emptyTitle } = props;
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   // The size is fixed on opening, so that rows do not move under a finger as items leave.
@@ -38,7 +44,7 @@ export function PickerDialog<Item>(props: PickerDialogProps<Item>): ReactElement
   );
   const rowCount = Math.min(MAX_VISIBLE_ROWS, initialCount || MIN_VISIBLE_ROWS);
   return (
-    <Dialog title={title} onClose={onClose} footer={footer} isFlush>
+    <>
       {initialCount > MAX_VISIBLE_ROWS && (
         <SearchField value={query} onChange={setQuery} style={styles.search} />
       )}
@@ -53,6 +59,16 @@ export function PickerDialog<Item>(props: PickerDialogProps<Item>): ReactElement
           }
         />
       </View>
+    </>
+  );
+}
+
+/** A list to pick from, with a search field once it is too long to see at a glance. */
+export function PickerDialog<Item>(props: PickerDialogProps<Item>): ReactElement {
+  const { title, onClose, footer, ...list } = props;
+  return (
+    <Dialog title={title} onClose={onClose} footer={footer} isFlush>
+      <PickerList {...list} />
     </Dialog>
   );
 }
