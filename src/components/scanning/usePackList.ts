@@ -24,12 +24,13 @@ interface PackListOptions {
 export interface PackList extends ScanFeedback, Pick<PackListOptions, 'findRefusal'> {
   /** The scanned packs, newest first. They are stored as a draft. */
   packs: PackRead[];
+  /** The barcodes of `packs`, and of scanned packs that have left the working set since. */
+  barcodes: string[];
   /** The packs that the station would accept and that are not in the list yet. */
   waitingPacks: PackRead[];
   scanCode(code: string): void;
   addPacks(packs: readonly PackRead[]): void;
-  removePacks(packs: readonly PackRead[]): void;
-  clearPacks(): void;
+  removePacks(packs: readonly Pick<PackRead, 'barcode'>[]): void;
   /** Why a listed pack can no longer be saved, because it or the form has changed since. */
   findProblem(pack: PackRead): ScanMessage | null;
   /** Checks every pack again before a save, and shows the first problem. */
@@ -61,14 +62,6 @@ export function usePackList(options: PackListOptions): PackList {
 
   function scanCode(code: string): void {
     const result = scanner.checkCode(station, code);
-    if (
-      result.pack &&
-      result.problem !== 'old_label' &&
-      draft.getValue().includes(result.pack.barcode)
-    ) {
-      const message = scanner.describePack(result.pack);
-      return scanner.showFeedback('duplicate', { title: t('scan.duplicate'), message });
-    }
     if (result.problem) {
       const message = { ...scanner.describeRefusal(result), ...extendRefusal?.(result) };
       return scanner.showFeedback('refused', message);
@@ -76,6 +69,10 @@ export function usePackList(options: PackListOptions): PackList {
     const { pack } = result;
     const refusal = findRefusal?.(pack);
     if (refusal) return scanner.showFeedback('refused', refusal);
+    if (draft.getValue().includes(pack.barcode)) {
+      const message = scanner.describePack(pack);
+      return scanner.showFeedback('duplicate', { title: t('scan.duplicate'), message });
+    }
     const warning = findWarning?.(pack);
     addPacks([pack]);
     scanner.showFeedback(
@@ -94,6 +91,7 @@ export function usePackList(options: PackListOptions): PackList {
   return {
     ...scanner,
     packs,
+    barcodes: draft.value,
     waitingPacks,
     scanCode,
     addPacks,
@@ -102,10 +100,6 @@ export function usePackList(options: PackListOptions): PackList {
     removePacks(removedPacks) {
       const removedBarcodes = new Set(removedPacks.map((pack) => pack.barcode));
       draft.setValue(draft.getValue().filter((barcode) => !removedBarcodes.has(barcode)));
-      scanner.clearFeedback();
-    },
-    clearPacks() {
-      draft.setValue(NO_BARCODES);
       scanner.clearFeedback();
     },
     validatePacks() {

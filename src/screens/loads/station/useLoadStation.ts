@@ -76,13 +76,15 @@ export function useLoadStation(kind: LoadKind, onRewash: (pack: PackRead) => voi
       await sendWithClientId({ ...test, kind: 'vacuum' as const }, (body) =>
         api.post('/machine-tests', { body }),
       );
+      // Left in the draft, a recorded pass would be preselected for the machine's next test.
+      if (vacuumPass) form.setValue('vacuumResult', '');
     }
     if (vacuumPass === false) return null;
     const packIds = list.packs.map((pack) => pack.id);
     const change = await sendWithClientId({ ...load, packIds }, (body) =>
       api.post('/loads', { body }),
     );
-    list.clearPacks();
+    list.removePacks(list.packs);
     return change.load;
   });
 
