@@ -7,6 +7,7 @@ import type { ScanRefusal, ScanResult } from '@/domain/scanChecks';
 import { useSession } from '@/security/useSession';
 import { useDraft } from '@/state/drafts';
 import { useFormatter } from '@/state/formatter';
+import { usePacks } from '@/state/workingSet';
 
 import { findStopReason, type StopReason } from './stopReasons';
 
@@ -38,10 +39,16 @@ export function useUsedPacks(onPatientCode: (code: string) => void): UsedPacks {
   const { clock } = useSession().engine;
   const confirmed = useDraft('confirmedUses', NO_PACKS);
   const list = usePackList({ station: 'use' });
+  const { byPreviousBarcode } = usePacks();
+  // A set that is collected between its scan and the save was used all the same.
+  const returnedPacks = list.barcodes.flatMap((barcode): ConfirmedPack[] => {
+    const successor = byPreviousBarcode.get(barcode);
+    return successor ? [{ barcode, name: successor.name, reason: 'returned' }] : [];
+  });
   const findReason = (result: ScanResult) => findStopReason(result, clock.getExpiryCheckTime());
 
   function confirmPack({ barcode, pack }: ScanResult, reason: StopReason): void {
-    if (pack?.barcode === barcode) list.removePacks([pack]);
+    list.removePacks([{ barcode }]);
     const name = pack?.name ?? t('trace.pack.unknownName');
     confirmed.setValue([{ barcode, name, reason }, ...listOtherPacks(barcode)]);
     if (reason === 'undispatched') return list.clearFeedback();
@@ -54,6 +61,10 @@ export function useUsedPacks(onPatientCode: (code: string) => void): UsedPacks {
 
   function listOtherPacks(barcode: string): ConfirmedPack[] {
     return confirmed.getValue().filter((pack) => pack.barcode !== barcode);
+  }
+
+  function findConfirmedPack(barcode: string): ConfirmedPack | undefined {
+    return [...confirmed.getValue(), ...returnedPacks].find((pack) => pack.barcode === barcode);
   }
 
   function describeStop(result: ScanResult, reason: StopReason): ScanMessage {
@@ -84,7 +95,7 @@ export function useUsedPacks(onPatientCode: (code: string) => void): UsedPacks {
   function stopOnCode(code: string): boolean {
     const result = list.checkCode('use', code);
     const reason = findReason(result);
-    const entry = confirmed.getValue().find(({ barcode }) => barcode === result.barcode);
+    const entry = findConfirmedPack(result.barcode);
     if (!reason || entry?.reason === reason) return false;
     list.showFeedback('refused', describeStop(result, reason));
     return true;
@@ -94,26 +105,27 @@ export function useUsedPacks(onPatientCode: (code: string) => void): UsedPacks {
     if (stopOnCode(code)) return;
     const result = list.checkCode('use', code);
     if (result.problem === 'foreign_code') return offerAsPatient(result, code);
-    if (confirmed.getValue().some(({ barcode }) => barcode === result.barcode)) {
+    if (findConfirmedPack(result.barcode)) {
       return list.showFeedback('duplicate', { title: t('scan.duplicate') });
     }
     list.scanCode(code);
   }
 
-  const barcodes = [...confirmed.value, ...list.packs].map(({ barcode }) => barcode);
+  const confirmedPacks = [...confirmed.value, ...returnedPacks];
+  const barcodes = [...confirmedPacks, ...list.packs].map(({ barcode }) => barcode);
   return {
     list,
-    confirmedPacks: confirmed.value,
+    confirmedPacks,
     barcodes: [...new Set(barcodes)],
     scanCode,
     removeConfirmedPack(barcode) {
       confirmed.setValue(listOtherPacks(barcode));
-      list.clearFeedback();
+      list.removePacks([{ barcode }]);
     },
     validatePacks: () => !barcodes.some(stopOnCode),
     removeSavedPacks() {
       confirmed.setValue(confirmed.getValue().filter(({ barcode }) => !barcodes.includes(barcode)));
-      list.removePacks(list.packs);
+      list.removePacks([...returnedPacks, ...list.packs]);
     },
   };
 }
