@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type {
   AlarmLevel,
   LatestReading,
@@ -16,7 +18,7 @@ export const ROOM_ZONES: readonly RoomZone[] = ['decon', 'packing', 'sterile_sto
 /** From the lowest limit to the highest. */
 export const LIMIT_NAMES = ['alarmLow', 'warnLow', 'warnHigh', 'alarmHigh'] as const;
 
-const MANUAL_READING_LIFETIME_MS = 24 * 60 * 60_000;
+const MANUAL_READING_LIFETIME_MS = millisecondsInDay;
 
 export type RoomStatus = AlarmLevel | 'silent' | 'normal' | 'stale' | 'empty' | 'inactive';
 

@@ -1,3 +1,6 @@
+import { differenceInCalendarDays, parseISO } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { EquipmentRead } from '@/generated/api';
 import { LIMITS } from '@/generated/rules';
 
@@ -20,12 +23,11 @@ export interface EquipmentStatus {
   reason: EquipmentReason | null;
 }
 
-const DAY_MS = 24 * 60 * 60_000;
 export const BIOLOGICAL_TEST_INTERVAL_DAYS = 7;
 
 /** Counts calendar days between two `yyyy-MM-dd` dates. */
 export function countDays(startDate: string, endDate: string): number {
-  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
 
 /** `today` is the `yyyy-MM-dd` date in the center's time zone. */
@@ -54,6 +56,6 @@ export function needsBiologicalTest(equipment: EquipmentRead, now: number): bool
   if (!active || kind !== 'sterilizer') return false;
   return (
     lastBiologicalTestAt === null ||
-    now - Date.parse(lastBiologicalTestAt) >= BIOLOGICAL_TEST_INTERVAL_DAYS * DAY_MS
+    now - Date.parse(lastBiologicalTestAt) >= BIOLOGICAL_TEST_INTERVAL_DAYS * millisecondsInDay
   );
 }

@@ -30,6 +30,9 @@ export function allowText(maxLength: number = LIMITS.maxNameLength): Field<strin
   return limitLength(maxLength).transform((text) => text || null);
 }
 
+/** For a form whose only field is a required note. */
+export const noteSchema = z.object({ note: requireText(LIMITS.maxNoteLength) });
+
 export function requireEmail(): Field<string> {
   return z
     .string()

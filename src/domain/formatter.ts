@@ -1,4 +1,5 @@
 import { TZDate } from '@date-fns/tz';
+import { minutesInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { zhCN } from 'date-fns/locale/zh-CN';
@@ -15,7 +16,6 @@ const PATTERNS = {
 };
 const DATE_LOCALES = { en: enGB, zh: zhCN };
 const CALENDAR_DATE = /^(\d{4})-(\d{2})(?:-(\d{2}))?$/;
-const MINUTES_PER_DAY = 24 * 60;
 
 /** Formats in the center's time zone and currency, whatever the device's settings are. */
 export class Formatter {
@@ -83,8 +83,8 @@ export class Formatter {
   formatDuration(durationMs: number): string {
     const minutes = Math.max(0, Math.round(durationMs / 60_000));
     if (minutes < 60) return i18n.t('common.minutes', { minutes });
-    if (minutes >= 2 * MINUTES_PER_DAY) {
-      return i18n.t('common.days', { count: Math.floor(minutes / MINUTES_PER_DAY) });
+    if (minutes >= 2 * minutesInDay) {
+      return i18n.t('common.days', { count: Math.floor(minutes / minutesInDay) });
     }
     const hours = Math.floor(minutes / 60);
     return i18n.t('common.hoursAndMinutes', { hours, minutes: minutes % 60 });

@@ -1,7 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { findRequiredPrograms, getLoadPhase, isEarlyRelease, listMissedLimits } from './loads';
 
 const START_TIME = Date.parse('2027-01-11T08:00:00Z');
-const MINUTE_MS = 60_000;
 const LIMITS = { minTempC: 134, maxTempC: 137, minHoldMin: 4, minPressureKPa: 201.7 };
 const LOAD = {
   startedAt: '2027-01-11T08:00:00Z',
@@ -29,13 +30,15 @@ test.each([
   [{ endedAt: '2027-01-11T08:10:00Z' }, 20, 'awaiting_release'],
   [{ endedAt: '2027-01-11T08:10:00Z', releasedBy: 'user' }, 20, 'awaiting_biological'],
 ])('a load with %j after %i minutes is %s', (values, minutes, expectedPhase) => {
-  expect(getLoadPhase({ ...LOAD, ...values }, START_TIME + minutes * MINUTE_MS)).toBe(
+  expect(getLoadPhase({ ...LOAD, ...values }, START_TIME + minutes * millisecondsInMinute)).toBe(
     expectedPhase,
   );
 });
 
 test('a release is early until the hold time that was set has passed', () => {
-  const results = [5, 6].map((minutes) => isEarlyRelease(LOAD, START_TIME + minutes * MINUTE_MS));
+  const results = [5, 6].map((minutes) =>
+    isEarlyRelease(LOAD, START_TIME + minutes * millisecondsInMinute),
+  );
 
   expect(results).toEqual([true, false]);
 });

@@ -1,4 +1,6 @@
 /** The rules of loads that a screen answers at once. The server checks each of them again. */
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type {
   LoadParams,
   LoadRead,
@@ -16,8 +18,6 @@ export interface Range {
   max: number | null;
 }
 
-const MINUTE_MS = 60_000;
-
 /** Pressure is left out: it varies with altitude, so it is only flagged. */
 const DECIDING_PARAMS: readonly MeasuredParam[] = ['tempC', 'holdMin', 'a0'];
 
@@ -29,7 +29,7 @@ export function getLoadPhase(load: LoadRead, now: number): LoadPhase {
 
 export function getRemainingMinutes(load: LoadRead, now: number): number {
   const from = Math.max(now, Date.parse(load.startedAt));
-  return Math.ceil((Date.parse(load.expectedEndAt) - from) / MINUTE_MS);
+  return Math.ceil((Date.parse(load.expectedEndAt) - from) / millisecondsInMinute);
 }
 
 export function getLoadProgress(load: LoadRead, now: number): number {
@@ -37,13 +37,14 @@ export function getLoadProgress(load: LoadRead, now: number): number {
   return (now - startTime) / (Date.parse(load.expectedEndAt) - startTime);
 }
 
-export function getLimitRange(limits: ProgramLimits, name: MeasuredParam): Range {
-  const [min = null, max = null] = {
+export function getLimitRange(limits: ProgramLimits, name: keyof LoadParams): Range {
+  const bounds: Partial<Record<keyof LoadParams, (number | null | undefined)[]>> = {
     tempC: [limits.minTempC, limits.maxTempC],
     holdMin: [limits.minHoldMin],
     pressureKPa: [limits.minPressureKPa, limits.maxPressureKPa],
     a0: [limits.minA0],
-  }[name];
+  };
+  const [min = null, max = null] = bounds[name] ?? [];
   return { min, max };
 }
 
@@ -57,7 +58,7 @@ export function listMissedLimits(limits: ProgramLimits, params: LoadParams): Mea
 
 export function isEarlyRelease(load: LoadRead, endTime: number): boolean {
   const holdMin = Math.max(load.limits.minHoldMin ?? 0, load.params.holdMin ?? 0);
-  return holdMin > 0 && endTime - Date.parse(load.startedAt) < holdMin * MINUTE_MS;
+  return holdMin > 0 && endTime - Date.parse(load.startedAt) < holdMin * millisecondsInMinute;
 }
 
 /** A template that names no program of a kind allows every program of that kind. */
@@ -73,7 +74,7 @@ export function findRequiredPrograms(
   return isAllowed ? null : namedPrograms;
 }
 
-export function holdsImplant(
+export function containsImplant(
   packs: readonly PackRead[],
   templates: ReadonlyMap<string, TemplateRead>,
 ): boolean {

@@ -1,7 +1,8 @@
+import { addMonths as addCalendarMonths, format, parseISO } from 'date-fns';
+
 /** Adds to a `yyyy-MM` month. */
 export function addMonths(month: string, monthCount: number): string {
-  const [year = 0, number = 1] = month.split('-').map(Number);
-  return new Date(Date.UTC(year, number - 1 + monthCount)).toISOString().slice(0, 7);
+  return format(addCalendarMonths(parseISO(month), monthCount), 'yyyy-MM');
 }
 
 /** Lists `monthCount` months, from `lastMonth` backwards. */

@@ -35,3 +35,8 @@ export function parseNumber(input: string): ParsedNumber {
   const decimalCount = plainText.split('.')[1]?.length ?? 0;
   return { kind: 'number', value: Number(plainText), decimalCount };
 }
+
+/** The text that an amount field starts with. */
+export function formatAmountInput(cents: number): string {
+  return (cents / 100).toFixed(2);
+}

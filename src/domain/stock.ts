@@ -1,9 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { PackRead } from '@/generated/api';
 
 import { isNearExpiry } from './packs';
 
 /** Packs that expire within this time of each other are equally old for stock rotation. */
-const SAME_AGE_MS = 24 * 60 * 60_000;
+const SAME_AGE_MS = millisecondsInDay;
 
 export interface StockGroup {
   templateId: string;

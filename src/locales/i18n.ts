@@ -11,6 +11,8 @@ declare module 'i18next' {
   }
 }
 
+export const LANGUAGES: readonly Language[] = ['en', 'zh'];
+
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({

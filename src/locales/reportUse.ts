@@ -23,7 +23,6 @@ export const en = {
   alreadyUsed: 'It was already used',
   addAnyway: 'Add it to the report',
   added: 'Added as already used',
-  addedHint: 'The quality manager will see this report.',
   stop: {
     expired: 'Do not use: expired',
     recalled: 'Do not use: recalled',
@@ -74,7 +73,6 @@ export const zh: Translation<typeof en> = {
   alreadyUsed: '该包已经用过了',
   addAnyway: '仍然加入登记',
   added: '已按“已经用过”加入',
-  addedHint: '质量管理员将看到此记录。',
   stop: {
     expired: '禁止使用：已过期',
     recalled: '禁止使用：已召回',

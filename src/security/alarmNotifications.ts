@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { DeviceServices } from '@/device/types';
 import { describeAlarm, hasSameCause, sortAlarms } from '@/domain/alarms';
 import { Formatter } from '@/domain/formatter';
@@ -9,7 +11,7 @@ import type { Session } from './sessionManager';
 type NotifyingDevice = Pick<DeviceServices, 'storage' | 'notifications'>;
 
 /** Far longer than an alarm stays open. */
-const RECORD_RETENTION_MS = 90 * 24 * 60 * 60_000;
+const RECORD_RETENTION_MS = 90 * millisecondsInDay;
 
 let previousRun: Promise<unknown> = Promise.resolve();
 

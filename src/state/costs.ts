@@ -15,6 +15,7 @@ import type {
   TemplateRates,
 } from '@/generated/api';
 import type { ApiClient } from '@/lib/api/client';
+import { fetchAllItems, MAX_PAGE_SIZE } from '@/lib/api/pagination';
 import { usePermission } from '@/security/useSession';
 
 import { useFormatter } from './formatter';
@@ -23,7 +24,6 @@ import { type PagedQuery, usePagedQuery } from './pagedQuery';
 import { useCurrentTime } from './time';
 
 const ROOT_KEY = 'costs';
-const MAX_PAGE_SIZE = 200;
 
 /** The center's current month, as `yyyy-MM`. */
 export function useCurrentMonth(): string {
@@ -91,17 +91,11 @@ export function useCopySources(month: string): UseQueryResult<CostEntryRead[]> {
   });
 }
 
-async function fetchAllRates(api: ApiClient, cursor?: string): Promise<TemplateRates[]> {
-  const query = { cursor, limit: MAX_PAGE_SIZE };
-  const { items, nextCursor } = await api.get('/service-rates', { query });
-  return nextCursor ? [...items, ...(await fetchAllRates(api, nextCursor))] : items;
-}
-
 export function useServiceRates(): UseQueryResult<TemplateRates[]> {
   const api = useApi();
   return useQuery({
     queryKey: [ROOT_KEY, 'rates'],
-    queryFn: () => fetchAllRates(api),
+    queryFn: () => fetchAllItems((query) => api.get('/service-rates', { query })),
     meta: { isPersisted: true },
   });
 }

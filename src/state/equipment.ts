@@ -29,7 +29,7 @@ export function useMaintenanceTasks(equipmentId: string): PagedQuery<Maintenance
   );
 }
 
-export function useLatestLoads(equipmentId: string): PagedQuery<TracedLoad> {
+export function useMachineLoads(equipmentId: string): PagedQuery<TracedLoad> {
   const api = useApi();
   return usePagedQuery(
     ['equipment', equipmentId, 'loads'],

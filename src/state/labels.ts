@@ -8,7 +8,7 @@ import { useSession } from '@/security/useSession';
 
 import { useDocuments } from './documents';
 import { useFormatter } from './formatter';
-import { useCollection, useDepartmentName } from './workingSet';
+import { useDepartmentName, useStaffName } from './workingSet';
 
 interface LabelPrinter {
   printLabels(barcodes: readonly string[]): void;
@@ -19,11 +19,10 @@ interface LabelPrinter {
 export function useLabelPrinter(): LabelPrinter {
   const { engine } = useSession();
   const { printDocument } = useDocuments();
-  const staff = useCollection('staff');
   const context: LabelContext = {
     formatter: useFormatter(),
     getDepartmentName: useDepartmentName(),
-    getStaffName: (userId) => staff.get(userId ?? '')?.displayName ?? '',
+    getStaffName: useStaffName(),
   };
 
   function findPacks(barcodes: readonly string[]): PackRead[] {

@@ -2,11 +2,11 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { formatLoadName } from '@/domain/loadText';
-import type { EquipmentRead, LoadKind, LoadRead, MachineTestRead } from '@/generated/api';
+import type { EquipmentRead, LoadKind, LoadRead, MachineTestRead, PackRead } from '@/generated/api';
 
 import { useApi } from './mutations';
 import { type PagedQuery, usePagedQuery } from './pagedQuery';
-import { useActiveRecords, useCollection } from './workingSet';
+import { useActiveRecords, useCollection, usePacks } from './workingSet';
 
 export const MACHINE_KINDS = { wash: 'washer', sterilize: 'sterilizer' } as const;
 
@@ -26,6 +26,14 @@ export function useOpenLoads(kind: LoadKind): LoadRead[] {
         .filter((load) => load.kind === kind)
         .sort((first, second) => Date.parse(first.startedAt) - Date.parse(second.startedAt)),
     [loads, kind],
+  );
+}
+
+export function useLoadedPacks(load: LoadRead): PackRead[] {
+  const { byBarcode } = usePacks();
+  return useMemo(
+    () => [...byBarcode.values()].filter((pack) => pack.currentLoadId === load.id),
+    [byBarcode, load.id],
   );
 }
 

@@ -1,10 +1,7 @@
 import { type QueryKey, type QueryMeta, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-interface Page<Item> {
-  items: Item[];
-  nextCursor: string | null;
-}
+import type { Page } from '@/lib/api/pagination';
 
 /** It can be given to `QueryPlaceholder` and `CachedNotice`. */
 export interface PagedQuery<Item> {

@@ -4,6 +4,7 @@ import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { STORAGE_FORMAT_VERSION } from '@/config/storage';
 import type { KeyValueStorage } from '@/device/types';
@@ -19,9 +20,9 @@ declare module '@tanstack/react-query' {
   }
 }
 
-const MAX_AGE_MS = 7 * 24 * 60 * 60_000;
+const MAX_AGE_MS = 7 * millisecondsInDay;
 /** A query that is collected in memory also leaves the stored cache. */
-const UNUSED_QUERY_LIFETIME_MS = 24 * 60 * 60_000;
+const UNUSED_QUERY_LIFETIME_MS = millisecondsInDay;
 /** A character takes up to 3 bytes, and Android stores at most 2 MB a key. */
 const MAX_PERSISTED_CHARACTERS = 600_000;
 

@@ -12,6 +12,7 @@ import type {
   UseTrace,
 } from '@/generated/api';
 import type { ApiClient } from '@/lib/api/client';
+import type { Page } from '@/lib/api/pagination';
 import { usePermission } from '@/security/useSession';
 
 import { useApi } from './mutations';
@@ -102,7 +103,7 @@ export function usePackHistory(filters: PackFilters): PagedQuery<DatedPackSummar
 export async function readPatientUses(
   api: ApiClient,
   query: PatientFilters & { cursor?: string },
-): Promise<{ items: PatientUse[]; nextCursor: string | null }> {
+): Promise<Page<PatientUse>> {
   const { items, loads, nextCursor } = await api.get('/trace/patient', { query });
   const listContents = ({ trace }: UseTrace) =>
     loads.filter(({ id }) => trace.loads.some((load) => load.id === id));

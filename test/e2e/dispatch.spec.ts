@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import {
   findButton,
   findText,
@@ -10,8 +12,6 @@ import {
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { dispatchPack, expectServerPacks, signHandover } from './support/stations';
-
-const DAY_MS = 86_400_000;
 
 async function restartWithClockOffset(page, offsetMs) {
   await page.clock.setSystemTime(Date.now() + offsetMs);
@@ -38,7 +38,7 @@ test('acceptance 6: a pack is refused once the device date is past its expiry', 
 }) => {
   const [pack] = await center.addSterilePacks(1);
   await signIn(page, center.admin);
-  await restartWithClockOffset(page, 15 * DAY_MS);
+  await restartWithClockOffset(page, 15 * millisecondsInDay);
 
   await openSection(page, 'Dispatch');
   await scanCode(page, pack.barcode);
@@ -54,7 +54,7 @@ test('a device clock that is a year fast expires no pack on the server', async (
   await center.addSterilePacks(1);
   await signIn(page, center.admin);
 
-  await restartWithClockOffset(page, 365 * DAY_MS);
+  await restartWithClockOffset(page, 365 * millisecondsInDay);
 
   await expectServerPacks(center).toMatchObject([{ status: 'sterile' }]);
 });

@@ -1,5 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
+import { millisecondsInDay } from 'date-fns/constants';
+
 import {
   findButton,
   findText,
@@ -11,8 +13,6 @@ import {
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { expectServerPacks, tickChecklist } from './support/stations';
-
-const DAY_MS = 86_400_000;
 
 async function openChecklist(page, center, templateName = 'Suture set') {
   await signIn(page, center.admin);
@@ -35,7 +35,7 @@ test('acceptance 2: packing prints a label, and the pack expires 14 days later',
 
   await expectServerPacks(center).toMatchObject([{ status: 'packed' }]);
   const [pack] = (await center.readWorkingSet()).packs;
-  expect(Date.parse(pack.expiresAt) - Date.parse(pack.packedAt)).toBe(14 * DAY_MS);
+  expect(Date.parse(pack.expiresAt) - Date.parse(pack.packedAt)).toBe(14 * millisecondsInDay);
   expect((await waitForDocument(page)).html.replace(/\s/g, '')).toContain(pack.barcode);
 });
 

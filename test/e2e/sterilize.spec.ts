@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import {
   chooseOption,
   findButton,
@@ -19,8 +21,6 @@ import {
   startLoad,
 } from './support/loadActions';
 
-const DAY_MS = 86_400_000;
-
 async function signInWithSterilizer(page, center, user = center.admin) {
   await center.addEquipment('sterilizer');
   await signIn(page, user);
@@ -41,7 +41,7 @@ async function openRelease(page, center, packs) {
 }
 
 function addOldPacks(center, ageInDays) {
-  const at = new Date(Date.now() - ageInDays * DAY_MS).toISOString();
+  const at = new Date(Date.now() - ageInDays * millisecondsInDay).toISOString();
   return center.addPackedPacks(1, center.template, { at });
 }
 
@@ -203,7 +203,7 @@ test('a failed biological test shows its scope before it recalls', async ({ page
 
 test('a load from an outage is entered with its real times', async ({ page, center }) => {
   const packs = await addOldPacks(center, 4);
-  const date = new Date(Date.now() - 2 * DAY_MS).toISOString().slice(0, 10);
+  const date = new Date(Date.now() - 2 * millisecondsInDay).toISOString().slice(0, 10);
   await signInWithSterilizer(page, center);
   await prepareSterilizerLoad(page, packs);
 

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { EventBatch, EventType, PackRead, PackStatus } from '@/generated/api';
 import { TRANSITIONS } from '@/generated/rules';
 
@@ -5,8 +7,6 @@ import { buildPack, MATERIAL } from './fixtures';
 import type { Tables } from './tables';
 
 export type DeviceEvent = EventBatch['events'][number];
-
-const DAY_MS = 86_400_000;
 
 export class Refusal extends Error {
   constructor(
@@ -51,7 +51,7 @@ function getChangedFields(event: DeviceEvent): Partial<PackRead> {
     case 'collected':
       return { previousBarcode: event.previousBarcode ?? null };
     case 'packed': {
-      const expiresAt = new Date(Date.parse(event.at) + MATERIAL.shelfLifeDays * DAY_MS);
+      const expiresAt = new Date(Date.parse(event.at) + MATERIAL.shelfLifeDays * millisecondsInDay);
       return { packedAt: event.at, expiresAt: expiresAt.toISOString() };
     }
     case 'dispatched':

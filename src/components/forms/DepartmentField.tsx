@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { usePermission } from '@/security/useSession';
 import { useActiveRecords } from '@/state/workingSet';
 
+import { buildDepartmentOption } from './options';
 import type { Option } from '../controls/ChoiceField';
 import { SelectField, type SelectFieldProps } from '../controls/SelectField';
 import { Banner } from '../feedback/Banner';
@@ -18,11 +19,7 @@ export function DepartmentField({ extraOption, ...props }: DepartmentFieldProps)
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAdmin = usePermission('administer');
-  const options: Option[] = useActiveRecords('departments').map((department) => ({
-    value: department.id,
-    label: department.name,
-    description: department.isExternalClient ? t('terms.externalClient') : undefined,
-  }));
+  const options = useActiveRecords('departments').map(buildDepartmentOption);
   if (options.length === 0) {
     return (
       <Banner

@@ -2,35 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar } from 'react-native-paper';
 
 import { useSession } from '@/security/useSession';
-import { fonts, sizes } from '@/theme/tokens';
-import { useTheme } from '@/theme/useTheme';
+import { sizes } from '@/theme/tokens';
 
+import { Initials } from './Initials';
 import { Touchable } from '../controls/Touchable';
-
-function getInitials(name: string): string {
-  return name
-    .split(/\s+/, 2)
-    .map((word) => [...word][0])
-    .join('')
-    .toUpperCase();
-}
-
-export function Initials({ name, size = 40 }: { name: string; size?: number }): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <Avatar.Text
-      aria-hidden
-      label={getInitials(name)}
-      size={size}
-      color={colors.heading}
-      labelStyle={{ fontFamily: fonts.bold, fontSize: size * 0.36 }}
-      style={{ backgroundColor: colors.activeFill }}
-    />
-  );
-}
 
 export function AccountButton(): ReactElement {
   const { t } = useTranslation();

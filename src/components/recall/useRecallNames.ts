@@ -8,7 +8,7 @@ export interface RecallNames {
   getLoadName(load: Pick<IssueLoad, 'equipmentId' | 'cycleNo' | 'program'>): string;
   /** Null is the center itself. */
   getLocationName(departmentId: string | null): string;
-  getUserName(userId: string): string;
+  getStaffName(userId: string): string;
 }
 
 /** Names the records that issues and recalls refer to by id, from the working set. */
@@ -21,6 +21,6 @@ export function useRecallNames(): RecallNames {
       departmentId === null
         ? t('recall.inCenter')
         : (departments.get(departmentId)?.name ?? t('recall.followUp.unknownDepartment')),
-    getUserName: useStaffName(),
+    getStaffName: useStaffName(),
   };
 }

@@ -1,11 +1,14 @@
-import { escapeHtml } from './escapeHtml';
-
 /** Markup that is safe to embed. Only constants may be passed to the constructor. */
 export class Html {
   constructor(readonly markup: string) {}
 }
 
 export type HtmlValue = Html | string | number | false | null | undefined | readonly HtmlValue[];
+
+/** For markup whose whitespace matters, which Prettier would reflow inside the `html` tag. */
+export function escapeHtml(text: string): string {
+  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}
 
 function renderValue(value: HtmlValue): string {
   if (value instanceof Html) return value.markup;

@@ -6,19 +6,18 @@ import { Button } from '@/components/controls/Button';
 import { ChoiceField } from '@/components/controls/ChoiceField';
 import { Text } from '@/components/controls/Text';
 import { Banner } from '@/components/feedback/Banner';
-import { Initials } from '@/components/layout/AccountButton';
 import { Card, DetailRow } from '@/components/layout/Card';
+import { Initials } from '@/components/layout/Initials';
 import { PageLayout } from '@/components/layout/PageLayout';
 import { Screen } from '@/components/layout/Screen';
 import { Row, Stack } from '@/components/layout/Stack';
 import type { Language } from '@/generated/api';
 import { describeError } from '@/lib/api/errors';
+import { LANGUAGES } from '@/locales/i18n';
 import { useSession, useSessionManager } from '@/security/useSession';
 import { useSyncSummary } from '@/state/syncStatus';
 
 import { PasswordDialog } from './PasswordDialog';
-
-const LANGUAGES = ['en', 'zh'] as const;
 
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation();

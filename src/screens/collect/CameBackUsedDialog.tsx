@@ -2,19 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { MainAction } from '@/components/controls/MainAction';
 import { Text } from '@/components/controls/Text';
 import { FormNoteField } from '@/components/forms/FormFields';
 import { Dialog } from '@/components/layout/Dialog';
 import { formatBarcode } from '@/domain/barcodes';
-import { requireText } from '@/domain/fields';
+import { noteSchema } from '@/domain/fields';
 import type { PackRead } from '@/generated/api';
-import { LIMITS } from '@/generated/rules';
 import { useQueueMutation } from '@/state/mutations';
-
-const schema = z.object({ note: requireText(LIMITS.maxNoteLength) });
 
 interface CameBackUsedDialogProps {
   pack: PackRead;
@@ -30,10 +27,10 @@ export function CameBackUsedDialog({
 }: CameBackUsedDialogProps): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(noteSchema),
     defaultValues: { note: '' },
   });
-  const mutation = useQueueMutation(async ({ note }: z.output<typeof schema>, recorder) => {
+  const mutation = useQueueMutation(async ({ note }: z.output<typeof noteSchema>, recorder) => {
     await recorder.recordEvents([
       { type: 'recalled', barcode: pack.barcode, reason: 'came_back_used', note },
     ]);

@@ -2,11 +2,6 @@ import type { Formatter } from '@/domain/formatter';
 import { i18n } from '@/locales/i18n';
 import type { Tone } from '@/theme/colors';
 
-/** The text that an amount field starts with. */
-export function formatAmountInput(cents: number): string {
-  return (cents / 100).toFixed(2);
-}
-
 export function getMarginTone(cents: number): Tone | undefined {
   if (cents === 0) return undefined;
   return cents > 0 ? 'green' : 'red';

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -21,7 +22,7 @@ import { ChartCard } from './ChartCard';
 import { listLimitTexts } from './limitTexts';
 import { AlarmChip } from './StatusChip';
 
-const CHART_DURATION_MS = 24 * 60 * 60_000;
+const CHART_DURATION_MS = millisecondsInDay;
 
 interface AlarmDetailProps {
   alarm: AlarmRead;

@@ -15,8 +15,9 @@ import { useDevice } from '@/device/DeviceContext';
 import { formatMeasurement } from '@/domain/environment';
 import { joinDetails } from '@/domain/formatter';
 import type { AlarmRead } from '@/generated/api';
-import { useAlarmHistory, useNotificationPermission, useOpenAlarms } from '@/state/alarms';
+import { useAlarmHistory, useOpenAlarms } from '@/state/alarms';
 import { useFormatter } from '@/state/formatter';
+import { useNotificationPermission } from '@/state/notifications';
 import { useCurrentTime } from '@/state/time';
 import { useIsWide } from '@/theme/useTheme';
 

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,8 +12,6 @@ import { useCurrentTime } from '@/state/time';
 import type { TextVariant } from '@/theme/tokens';
 
 import { METRIC_ICONS, STATUS_APPEARANCES } from './appearances';
-
-const MINUTE_MS = 60_000;
 
 interface LatestValueProps {
   room: RoomRead;
@@ -32,7 +31,7 @@ export function LatestValue({ room, metric, variant }: LatestValueProps): ReactE
   function describeAge(): string {
     if (!reading) return t('environment.noReading');
     const ageMs = now - Date.parse(reading.at);
-    if (ageMs < MINUTE_MS) return t('environment.justNow');
+    if (ageMs < millisecondsInMinute) return t('environment.justNow');
     return t('environment.age', { duration: formatter.formatDuration(ageMs) });
   }
 

@@ -1,8 +1,9 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { getBand, LIMIT_NAMES } from '@/domain/environment';
 import type { Formatter } from '@/domain/formatter';
 import type { AlarmLevel, SeriesPoint, ThresholdLimits } from '@/generated/api';
 
-const HOUR_MS = 60 * 60_000;
 const VALUE_MARGIN_RATIO = 0.12;
 const MIN_VALUE_MARGIN = 0.5;
 
@@ -70,7 +71,7 @@ export function listHourTicks(
   stepHours: number,
   formatter: Formatter,
 ): number[] {
-  const stepMs = stepHours * HOUR_MS;
+  const stepMs = stepHours * millisecondsInHour;
   const midnight = Date.parse(formatter.parseLocalTime(formatter.formatIsoDate(start), '00:00'));
   const ticks = [];
   for (let tick = midnight; tick <= end; tick += stepMs) {

@@ -12,6 +12,7 @@ import { Text } from '@/components/controls/Text';
 import { Banner } from '@/components/feedback/Banner';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { FormChoiceField, FormNoteField } from '@/components/forms/FormFields';
+import { listResultOptions } from '@/components/forms/options';
 import { useSaveEffect } from '@/components/forms/useSaveEffect';
 import { Card, CardHeader } from '@/components/layout/Card';
 import { PageLayout } from '@/components/layout/PageLayout';
@@ -57,8 +58,7 @@ export function InspectionFormScreen({ route }: ScreenProps<'InspectionForm'>): 
   useSaveEffect(save, t('equipment.inspection.saved'), navigation.goBack);
 
   const options: Option<ChecklistResult>[] = [
-    { value: 'pass', label: t('terms.pass'), tone: 'green', icon: 'check' },
-    { value: 'fail', label: t('terms.fail'), tone: 'red', icon: 'close' },
+    ...listResultOptions(),
     { value: 'not_applicable', label: t('equipment.inspection.notApplicable'), tone: 'neutral' },
   ];
 

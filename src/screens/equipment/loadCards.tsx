@@ -7,7 +7,7 @@ import { IndicatorChip, LoadStatusChip } from '@/components/loads/LoadChips';
 import { joinDetails } from '@/domain/formatter';
 import type { EquipmentRead } from '@/generated/api';
 import { usePermission } from '@/security/useSession';
-import { useLatestLoads } from '@/state/equipment';
+import { useMachineLoads } from '@/state/equipment';
 import { useFormatter } from '@/state/formatter';
 import { useMachineTests } from '@/state/loads';
 import { useStaffName } from '@/state/workingSet';
@@ -51,7 +51,7 @@ export function RecentLoadsCard({ equipment }: { equipment: EquipmentRead }): Re
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const query = useLatestLoads(equipment.id);
+  const query = useMachineLoads(equipment.id);
   return (
     <HistoryCard
       title={t('equipment.recentLoads')}

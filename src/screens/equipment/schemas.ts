@@ -31,8 +31,6 @@ export function buildMaintenanceSchema(today: string, lastMaintAt: string) {
   });
 }
 
-export const takeOutSchema = z.object({ note: requireText(LIMITS.maxNoteLength) });
-
 export const inspectionSchema = z
   .object({
     checklist: z

@@ -8,10 +8,9 @@ import { Text } from '@/components/controls/Text';
 import { FormNoteField } from '@/components/forms/FormFields';
 import { useSaveEffect } from '@/components/forms/useSaveEffect';
 import { Dialog } from '@/components/layout/Dialog';
+import { noteSchema } from '@/domain/fields';
 import type { EquipmentRead, OutOfServiceInput } from '@/generated/api';
 import { useServerMutation } from '@/state/mutations';
-
-import { takeOutSchema } from './schemas';
 
 export interface EquipmentDialogProps {
   equipment: EquipmentRead;
@@ -22,7 +21,7 @@ export function TakeOutDialog({ equipment, onClose }: EquipmentDialogProps): Rea
   const { t } = useTranslation();
   const { id, name } = equipment;
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(takeOutSchema),
+    resolver: zodResolver(noteSchema),
     defaultValues: { note: '' },
   });
   const save = useServerMutation((body: OutOfServiceInput, api) =>

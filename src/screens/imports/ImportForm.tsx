@@ -9,6 +9,7 @@ import { IconTile } from '@/components/controls/Icon';
 import { SelectField } from '@/components/controls/SelectField';
 import { Text } from '@/components/controls/Text';
 import { Banner } from '@/components/feedback/Banner';
+import { buildMaterialOption } from '@/components/forms/options';
 import { Row, Stack } from '@/components/layout/Stack';
 import type { ImportPreview } from '@/generated/api';
 import { LIMITS } from '@/generated/rules';
@@ -111,11 +112,7 @@ function DefaultMaterialField({ flow }: { flow: ImportFlow }): ReactElement {
     <SelectField
       label={t('imports.field.material')}
       hint={t('imports.defaultMaterialHint')}
-      options={materials.map(({ id, name, shelfLifeDays }) => ({
-        value: id,
-        label: name,
-        description: t('common.days', { count: shelfLifeDays }),
-      }))}
+      options={materials.map(buildMaterialOption)}
       value={flow.previewing.variables?.defaultMaterialId ?? ''}
       onChange={flow.changeDefaultMaterial}
     />

@@ -54,19 +54,22 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
 function PreviewHeader({ preview }: { preview: ImportPreview }): ReactElement {
   const { t } = useTranslation();
   const { problemCount, problems, changes, addedCount, changedCount } = preview;
-  const describeCut = (listedCount: number, count: number) =>
+  const describeTruncation = (listedCount: number, count: number) =>
     listedCount < count && t('imports.firstListed', { number: listedCount });
   return problemCount > 0 ? (
     <CardHeader
       title={t('imports.problemCount', { count: problemCount })}
-      subtitle={joinDetails(t('imports.fixProblems'), describeCut(problems.length, problemCount))}
+      subtitle={joinDetails(
+        t('imports.fixProblems'),
+        describeTruncation(problems.length, problemCount),
+      )}
     />
   ) : (
     <CardHeader
       title={t('imports.preview')}
       subtitle={joinDetails(
         describeCounts(preview, 'planned'),
-        describeCut(changes.length, addedCount + changedCount),
+        describeTruncation(changes.length, addedCount + changedCount),
       )}
     />
   );

@@ -85,7 +85,7 @@ export function PackScreen(): ReactElement {
   const { revision, sheet, tickedIndexes } = bench;
   const isComplete = tickedIndexes.length === sheet.lines.length;
 
-  function putBack(): void {
+  function closeChecklist(): void {
     bench.clearBench();
     packForm.clearSetValues();
   }
@@ -95,7 +95,9 @@ export function PackScreen(): ReactElement {
       title={t('pack.title')}
       subtitle={t('pack.waiting', { count: bench.washedPacks.length })}
       actions={
-        revision && <HeaderAction icon="close" label={t('count.putBack')} onPress={putBack} />
+        revision && (
+          <HeaderAction icon="close" label={t('count.putBack')} onPress={closeChecklist} />
+        )
       }
     >
       <ListLayout<SheetLine | TemplateEntry>

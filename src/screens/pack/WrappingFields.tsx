@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '@/components/controls/SelectField';
 import { FormNoteField, FormSelectField } from '@/components/forms/FormFields';
+import { buildMaterialOption } from '@/components/forms/options';
 import { Row } from '@/components/layout/Stack';
 import { SetPhoto } from '@/components/packs/SetPhoto';
 import { computeExpiry } from '@/domain/packs';
@@ -34,11 +35,7 @@ export function WrappingFields({
   const material = materials.get(materialId);
   const materialOptions = sortByName(materials.values(), i18n.language)
     .filter(({ id, active }) => active || id === materialId)
-    .map(({ id, name, shelfLifeDays }) => ({
-      value: id,
-      label: name,
-      description: t('common.days', { count: shelfLifeDays }),
-    }));
+    .map(buildMaterialOption);
   const packers = [...useCollection('staff').values()]
     .filter((member) => member.active && member.permissions.includes('pack'))
     .map((member) => ({ value: member.id, label: member.displayName, name: member.displayName }));

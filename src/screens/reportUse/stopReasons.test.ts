@@ -24,7 +24,7 @@ function buildIndex(values = {}) {
   };
 }
 
-function scanCode(code, values = {}) {
+function checkScan(code, values = {}) {
   return findStopReason(validateScan('use', code, buildIndex(values), NOW), NOW);
 }
 
@@ -40,15 +40,15 @@ test.each([
   [{ status: 'sterile', expiresAt: YESTERDAY }, 'expired'],
   [{ status: 'sterile', useReportedAt: YESTERDAY }, 'used'],
 ])('a pack with %j stops the nurse with %s', (values, expectedReason) => {
-  expect(scanCode(BARCODE, values)).toBe(expectedReason);
+  expect(checkScan(BARCODE, values)).toBe(expectedReason);
 });
 
 test('the label of an earlier cycle is a returned pack', () => {
-  expect(scanCode(OLD_BARCODE)).toBe('returned');
+  expect(checkScan(OLD_BARCODE)).toBe('returned');
 });
 
 test('a valid code that the device lacks is an unknown pack', () => {
-  expect(scanCode(buildBarcode(9, 9))).toBe('unknown');
+  expect(checkScan(buildBarcode(9, 9))).toBe('unknown');
 });
 
 test('a pack code that was scanned onto the end of a record number is found', () => {

@@ -6,9 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { stripSymbologyPrefix } from '@/domain/barcodes';
 import { useDraft } from '@/state/drafts';
-import { useFormatter } from '@/state/formatter';
 import { useQueueMutation } from '@/state/mutations';
-import { useCurrentTime } from '@/state/time';
+import { useToday } from '@/state/time';
 import { showToast } from '@/state/toast';
 import { usePacks } from '@/state/workingSet';
 
@@ -31,7 +30,7 @@ export interface ReportUse {
 export function useReportUse(): ReportUse {
   const { t } = useTranslation();
   const packIndex = usePacks();
-  const today = useFormatter().formatIsoDate(useCurrentTime());
+  const today = useToday();
   const lastTheatre = useDraft('useTheatre', '');
   const [isScanningPatient, setIsScanningPatient] = useState(false);
   const form = useForm<UseFields>({

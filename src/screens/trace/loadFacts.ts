@@ -1,5 +1,7 @@
 /** What screens and documents say about a load. */
 import { type Formatter, joinDetails } from '@/domain/formatter';
+import { PARAMS_BY_METHOD } from '@/domain/loadParams';
+import { getLimitRange, isOutOfRange, type Range } from '@/domain/loads';
 import { formatLoadParam, formatParamUnit, getLoadStatus } from '@/domain/loadText';
 import type { LoadParams, PackSummary, ProgramMethod, TracedLoad } from '@/generated/api';
 import { i18n } from '@/locales/i18n';
@@ -23,37 +25,24 @@ export interface LoadIndicator {
   lot: string | null;
 }
 
-const STEAM_PARAMS = ['tempC', 'holdMin', 'pressureKPa'] as const;
-const PARAMS_BY_METHOD: Record<ProgramMethod, readonly (keyof LoadParams)[]> = {
-  machine_wash: ['a0'],
+const RECORDED_PARAMS: Record<ProgramMethod, readonly (keyof LoadParams)[]> = {
+  ...PARAMS_BY_METHOD,
   manual_wash: ['disinfectant', 'contactMin'],
-  pre_vacuum: STEAM_PARAMS,
-  gravity: STEAM_PARAMS,
 };
 
-function getRange({ limits }: TracedLoad, name: keyof LoadParams): [number | null, number | null] {
-  const ranges: Partial<Record<keyof LoadParams, (number | null | undefined)[]>> = {
-    tempC: [limits.minTempC, limits.maxTempC],
-    holdMin: [limits.minHoldMin],
-    pressureKPa: [limits.minPressureKPa, limits.maxPressureKPa],
-    a0: [limits.minA0],
-  };
-  return [ranges[name]?.[0] ?? null, ranges[name]?.[1] ?? null];
-}
-
-function formatRange(min: number | null, max: number | null, formatter: Formatter): string | null {
+function formatRange({ min, max }: Range, formatter: Formatter): string | null {
   if (min === null) return max === null ? null : `≤\u00A0${formatter.formatNumber(max)}`;
   if (max === null) return `≥\u00A0${formatter.formatNumber(min)}`;
   return `${formatter.formatNumber(min)}–${formatter.formatNumber(max)}`;
 }
 
 export function listLoadValues(load: TracedLoad, formatter: Formatter): LoadValue[] {
-  return PARAMS_BY_METHOD[load.method].map((name) => {
+  return RECORDED_PARAMS[load.method].map((name) => {
     const value = load.reachedParams?.[name];
-    const [min, max] = getRange(load, name);
-    const range = formatRange(min, max, formatter);
+    const limitRange = getLimitRange(load.limits, name);
+    const range = formatRange(limitRange, formatter);
     const isComparable = typeof value === 'number' && range !== null;
-    const isWithinRange = isComparable && value >= (min ?? value) && value <= (max ?? value);
+    const isWithinRange = isComparable && !isOutOfRange(value, limitRange);
     // Pressure varies with altitude, so it never fails a load.
     const missedTone = name === 'pressureKPa' ? 'amber' : 'red';
     return {

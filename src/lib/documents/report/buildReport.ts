@@ -1,6 +1,6 @@
 import type { HtmlDocument } from '@/device/types';
 
-import { escapeHtml } from '../escapeHtml';
+import { escapeHtml } from '../html';
 import { buildFragments, buildHeading } from './fragments';
 import { buildStyleSheet, METRICS, PAGE_SLACK_MM } from './styles';
 import type { Fragment, Report, ReportFrame } from './types';

@@ -1,4 +1,4 @@
-import { escapeHtml } from '../escapeHtml';
+import { escapeHtml } from '../html';
 import { METRICS } from './styles';
 import type { Fragment, ReportBlock, ReportCell, ReportColumn } from './types';
 import { wrapText } from './wrapText';

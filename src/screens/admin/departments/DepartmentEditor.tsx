@@ -6,7 +6,6 @@ import { FormCheckboxField, FormTextField } from '@/components/forms/FormFields'
 import { requireText } from '@/domain/fields';
 import type { DepartmentRead } from '@/generated/api';
 import { LIMITS } from '@/generated/rules';
-import { showToast } from '@/state/toast';
 
 import { EditorFrame } from '../records/RecordBrowser';
 import { useRecordForm } from '../records/useRecordForm';
@@ -37,10 +36,7 @@ export function DepartmentEditor({ department, selection }: DepartmentEditorProp
             body: { ...values, version },
           })
         : api.post('/departments', { body: values }),
-    onSaved({ name }) {
-      showToast(t('admin.saved', { name }));
-      selection.closeEditor();
-    },
+    onSaved: selection.confirmSave,
   });
   const { control } = form;
   return (

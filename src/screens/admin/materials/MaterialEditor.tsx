@@ -6,7 +6,6 @@ import { FormCheckboxField, FormTextField } from '@/components/forms/FormFields'
 import { requireInteger, requireText } from '@/domain/fields';
 import type { MaterialRead } from '@/generated/api';
 import { LIMITS } from '@/generated/rules';
-import { showToast } from '@/state/toast';
 
 import { EditorFrame } from '../records/RecordBrowser';
 import { useRecordForm } from '../records/useRecordForm';
@@ -38,10 +37,7 @@ export function MaterialEditor({ material, selection }: MaterialEditorProps): Re
             body: { ...values, version },
           })
         : api.post('/materials', { body: values }),
-    onSaved({ name }) {
-      showToast(t('admin.saved', { name }));
-      selection.closeEditor();
-    },
+    onSaved: selection.confirmSave,
   });
   const { control } = form;
   return (

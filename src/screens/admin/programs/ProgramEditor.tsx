@@ -8,7 +8,6 @@ import { FormCheckboxField, FormChoiceField, FormTextField } from '@/components/
 import { Row, Stack } from '@/components/layout/Stack';
 import { getParamUnit } from '@/domain/loadParams';
 import type { ProgramRead } from '@/generated/api';
-import { showToast } from '@/state/toast';
 
 import {
   getProgramValues,
@@ -49,10 +48,7 @@ export function ProgramEditor({ program, selection }: ProgramEditorProps): React
             body: { ...values, version },
           })
         : api.post('/programs', { body: values }),
-    onSaved({ name }) {
-      showToast(t('admin.saved', { name }));
-      selection.closeEditor();
-    },
+    onSaved: selection.confirmSave,
   });
   const { control } = form;
   return (

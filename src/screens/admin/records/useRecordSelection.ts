@@ -1,4 +1,7 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/state/toast';
 
 /** A record's id, `NEW_RECORD`, or null while the editor is closed. */
 type Target = string | null;
@@ -15,10 +18,13 @@ export interface RecordSelection {
   confirmDiscard(): void;
   cancelDiscard(): void;
   closeEditor(): void;
+  /** Confirms that `record` was saved, and closes its editor. */
+  confirmSave(record: { name: string }): void;
 }
 
 /** Which record of a list is open in its editor. */
 export function useRecordSelection(): RecordSelection {
+  const { t } = useTranslation();
   const [target, setTarget] = useState<Target>(null);
   const [hasChanges, setHasChanges] = useState(false);
   const [blockedSelection, setBlockedSelection] = useState<{ target: Target } | null>(null);
@@ -42,5 +48,9 @@ export function useRecordSelection(): RecordSelection {
     confirmDiscard: () => openTarget(blockedSelection?.target ?? null),
     cancelDiscard: () => setBlockedSelection(null),
     closeEditor: () => openTarget(null),
+    confirmSave({ name }) {
+      showToast(t('admin.saved', { name }));
+      openTarget(null);
+    },
   };
 }

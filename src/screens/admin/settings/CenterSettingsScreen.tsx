@@ -14,14 +14,13 @@ import { PageLayout } from '@/components/layout/PageLayout';
 import { Screen } from '@/components/layout/Screen';
 import { requireChoice, requireText } from '@/domain/fields';
 import type { CenterSettings, CenterType, Language } from '@/generated/api';
-import { i18n } from '@/locales/i18n';
+import { i18n, LANGUAGES } from '@/locales/i18n';
 import { useCenterSettings } from '@/state/centerSettings';
 
 import { SaveAction } from '../records/SaveAction';
 import { useRecordForm } from '../records/useRecordForm';
 
 const CENTER_TYPES = ['hospital', 'third_party'] as const;
-const LANGUAGES = ['en', 'zh'] as const;
 
 const centerSchema = z.object({
   name: requireText(),

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
 import { FormCheckboxField, FormSelectField, FormTextField } from '@/components/forms/FormFields';
+import { buildMaterialOption } from '@/components/forms/options';
 import { Row } from '@/components/layout/Stack';
 import { sortByName } from '@/domain/search';
 import { useSession } from '@/security/useSession';
@@ -61,11 +62,7 @@ export function TemplateFields({ control, isStored }: TemplateFieldsProps): Reac
         control={control}
         name="packingMaterialId"
         label={t('admin.field.packingMaterialId')}
-        options={materials.map(({ id, name, shelfLifeDays }) => ({
-          value: id,
-          label: name,
-          description: t('common.days', { count: shelfLifeDays }),
-        }))}
+        options={materials.map(buildMaterialOption)}
       />
       <AllowedProgramsField control={control} />
       <FormCheckboxField

@@ -8,6 +8,7 @@ import {
   requireInteger,
   requireText,
 } from '@/domain/fields';
+import { formatAmountInput } from '@/domain/numbers';
 import type { TemplateDetail } from '@/generated/api';
 import { LIMITS } from '@/generated/rules';
 import type { Attachment } from '@/lib/sync/entries';
@@ -65,7 +66,7 @@ export const BLANK_TEMPLATE: TemplateValues = {
 export function toTemplateValues(template: TemplateDetail): TemplateValues {
   return {
     ...template,
-    rateCents: (template.rateCents / 100).toFixed(2),
+    rateCents: formatAmountInput(template.rateCents),
     newPhotos: [],
     items: template.items.map(({ name, specification, qty }) => ({
       name,

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/controls/Chip';
 import { CachedNotice, QueryPlaceholder } from '@/components/feedback/QueryState';
-import { Initials } from '@/components/layout/AccountButton';
 import { HeaderAction } from '@/components/layout/HeaderAction';
+import { Initials } from '@/components/layout/Initials';
 import { Screen } from '@/components/layout/Screen';
 import type { UserInvitation } from '@/generated/api';
 import { useUsers } from '@/state/users';

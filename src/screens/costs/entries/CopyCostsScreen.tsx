@@ -19,13 +19,13 @@ import { Row } from '@/components/layout/Stack';
 import type { ScreenProps } from '@/config/routes';
 import { useDevice } from '@/device/DeviceContext';
 import { addMonths } from '@/domain/months';
+import { formatAmountInput } from '@/domain/numbers';
 import type { CostCopyInput, CostEntryRead } from '@/generated/api';
 import { useCopySources, useCostMutation } from '@/state/costs';
 import { useFormatter } from '@/state/formatter';
 import { spacing } from '@/theme/tokens';
 
 import { AmountField } from '../AmountField';
-import { formatAmountInput } from '../amounts';
 import { copiesSchema } from './schemas';
 
 interface CopiesForm {

@@ -8,12 +8,11 @@ import { Text } from '@/components/controls/Text';
 import { FormNoteField } from '@/components/forms/FormFields';
 import { Dialog } from '@/components/layout/Dialog';
 import { useDevice } from '@/device/DeviceContext';
+import { noteSchema } from '@/domain/fields';
 import type { CostEntryRead } from '@/generated/api';
 import { useCostMutation } from '@/state/costs';
 import { useFormatter } from '@/state/formatter';
 import { showToast } from '@/state/toast';
-
-import { reversalSchema } from './schemas';
 
 const REASONS = ['wrongAmount', 'wrongCategory', 'wrongMonth', 'duplicate'] as const;
 
@@ -27,7 +26,7 @@ export function ReversalDialog({ entry, onClose }: ReversalDialogProps): ReactEl
   const formatter = useFormatter();
   const [clientId] = useState(useDevice().createUuid);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(reversalSchema),
+    resolver: zodResolver(noteSchema),
     defaultValues: { note: '' },
   });
   const mutation = useCostMutation((note: string, api) =>

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { allowText, requireCents, requireChoice, requireText } from '@/domain/fields';
+import { allowText, requireCents, requireChoice } from '@/domain/fields';
 import type { CostCategory, CostCopyInput } from '@/generated/api';
 import { LIMITS } from '@/generated/rules';
 
@@ -13,8 +13,6 @@ export const entrySchema = z.object({
   amountCents,
   note,
 });
-
-export const reversalSchema = z.object({ note: requireText(LIMITS.maxNoteLength) });
 
 /** A row that is not ticked is not checked, so a blank amount there does not stop the others. */
 const copySchema = z.discriminatedUnion('isIncluded', [

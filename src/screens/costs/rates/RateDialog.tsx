@@ -8,10 +8,12 @@ import { Button } from '@/components/controls/Button';
 import type { Option } from '@/components/controls/ChoiceField';
 import { MainAction } from '@/components/controls/MainAction';
 import { FormSelectField } from '@/components/forms/FormFields';
+import { buildDepartmentOption } from '@/components/forms/options';
 import { DetailRow } from '@/components/layout/Card';
 import { Dialog } from '@/components/layout/Dialog';
 import { Stack } from '@/components/layout/Stack';
 import { requireCents, requireChoice } from '@/domain/fields';
+import { formatAmountInput } from '@/domain/numbers';
 import type { RateChangeInput, TemplateRates } from '@/generated/api';
 import { useCostMutation } from '@/state/costs';
 import { useFormatter } from '@/state/formatter';
@@ -20,7 +22,6 @@ import { showToast } from '@/state/toast';
 import { useActiveRecords, useDepartmentName } from '@/state/workingSet';
 
 import { AmountField } from '../AmountField';
-import { formatAmountInput } from '../amounts';
 
 /** The rate to edit: the standard one, one client's, or that of a client yet to be chosen. */
 export type RateTarget =
@@ -127,13 +128,8 @@ export function RateDialog({ template, target, onClose }: RateDialogProps): Reac
 
 /** The departments without a rate of their own, external clients first. */
 function useClientOptions({ clientRates }: TemplateRates): Option[] {
-  const { t } = useTranslation();
   return useActiveRecords('departments')
     .filter(({ id }) => !clientRates.some((rate) => rate.departmentId === id))
     .sort((first, second) => Number(second.isExternalClient) - Number(first.isExternalClient))
-    .map(({ id, name, isExternalClient }) => ({
-      value: id,
-      label: name,
-      description: isExternalClient ? t('terms.externalClient') : undefined,
-    }));
+    .map(buildDepartmentOption);
 }

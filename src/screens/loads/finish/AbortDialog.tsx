@@ -2,25 +2,23 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { MainAction } from '@/components/controls/MainAction';
 import { Text } from '@/components/controls/Text';
 import { FormNoteField } from '@/components/forms/FormFields';
 import { Dialog } from '@/components/layout/Dialog';
-import { requireText } from '@/domain/fields';
+import { noteSchema } from '@/domain/fields';
 import type { LoadRead } from '@/generated/api';
-import { LIMITS } from '@/generated/rules';
 
 import { useReleaseMutation } from './useReleaseMutation';
-
-const abortSchema = z.object({ note: requireText(LIMITS.maxNoteLength) });
 
 export function AbortDialog({ load, onClose }: { load: LoadRead; onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const mutation = useReleaseMutation(load);
-  const form = useForm({ resolver: zodResolver(abortSchema), defaultValues: { note: '' } });
-  const submit = form.handleSubmit(({ note }) => mutation.sendRelease({ decision: 'abort', note }));
+  const form = useForm({ resolver: zodResolver(noteSchema), defaultValues: { note: '' } });
+  const submitForm = form.handleSubmit(({ note }) =>
+    mutation.sendRelease({ decision: 'abort', note }),
+  );
   const suggestions = load.releasedBy
     ? [t('loads.abort.indicatorLost')]
     : [t('loads.abort.machineFault'), t('loads.abort.powerCut'), t('loads.abort.mistake')];
@@ -34,7 +32,7 @@ export function AbortDialog({ load, onClose }: { load: LoadRead; onClose(): void
           variant="danger"
           label={t('loads.abort.confirm')}
           mutation={mutation}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

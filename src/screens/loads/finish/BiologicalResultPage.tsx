@@ -9,8 +9,9 @@ import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { Card } from '@/components/layout/Card';
 import { PageLayout } from '@/components/layout/PageLayout';
 import type { LoadRead } from '@/generated/api';
+import { useLoadedPacks } from '@/state/loads';
 
-import { LoadPacksCard, LoadSummaryCard, useLoadedPacks } from './LoadCards';
+import { LoadPacksCard, LoadSummaryCard } from './LoadCards';
 import { TestAction, TestResultFields } from '../machineTest/TestFields';
 import { useMachineTest } from '../machineTest/useMachineTest';
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
@@ -16,17 +16,9 @@ import { formatLoadParams } from '@/domain/loadText';
 import type { LoadRead, PackRead } from '@/generated/api';
 import { useFormatter } from '@/state/formatter';
 import { useCurrentTime } from '@/state/time';
-import { usePacks, useStaffName } from '@/state/workingSet';
+import { useStaffName } from '@/state/workingSet';
 
 const PREVIEW_PACK_COUNT = 5;
-
-export function useLoadedPacks(load: LoadRead): PackRead[] {
-  const { byBarcode } = usePacks();
-  return useMemo(
-    () => [...byBarcode.values()].filter((pack) => pack.currentLoadId === load.id),
-    [byBarcode, load.id],
-  );
-}
 
 export function LoadSummaryCard({ load }: { load: LoadRead }): ReactElement {
   const { t } = useTranslation();

@@ -12,6 +12,7 @@ import {
   FormNoteField,
   FormTextField,
 } from '@/components/forms/FormFields';
+import { listResultOptions, parseResult } from '@/components/forms/options';
 import { Card, DetailRow } from '@/components/layout/Card';
 import { Row } from '@/components/layout/Stack';
 import { IndicatorChip } from '@/components/loads/LoadChips';
@@ -20,7 +21,6 @@ import { formatLimit, getParamUnit, PARAMS_BY_METHOD } from '@/domain/loadParams
 import { getLimitRange, isOutOfRange } from '@/domain/loads';
 
 import { DateTimeFields } from '../DateTimeFields';
-import { listResultOptions, parseResult } from '../resultOptions';
 import type { Release } from './useRelease';
 
 interface CardProps {

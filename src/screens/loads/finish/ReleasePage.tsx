@@ -6,6 +6,7 @@ import { MainAction } from '@/components/controls/MainAction';
 import { Text } from '@/components/controls/Text';
 import { Banner } from '@/components/feedback/Banner';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
+import { FormErrorHint } from '@/components/forms/FormErrorHint';
 import { Dialog } from '@/components/layout/Dialog';
 import { PageLayout } from '@/components/layout/PageLayout';
 import { formatLimit } from '@/domain/loadParams';
@@ -13,7 +14,6 @@ import type { LoadRead } from '@/generated/api';
 import { useIsWide } from '@/theme/useTheme';
 
 import { BiologicalRecallDialog } from '../BiologicalRecallDialog';
-import { FieldErrorNotice } from '../FieldErrorNotice';
 import { LoadPacksCard, LoadSummaryCard } from './LoadCards';
 import { EarlyReleaseCard, IndicatorsCard, ReachedValuesCard, RemarksCard } from './ReleaseCards';
 import type { ReleaseRequest } from './releaseForm';
@@ -63,12 +63,12 @@ function ReleaseAction({ release }: { release: Release }): ReactElement {
   }[verdict.outcome];
   return (
     <>
-      <FieldErrorNotice errors={release.form.formState.errors} />
+      <FormErrorHint control={release.form.control} message={t('loads.checkFields')} />
       <MainAction
         variant={verdict.outcome === 'fail' ? 'danger' : 'primary'}
         label={label}
         mutation={release.mutation}
-        onPress={release.submit}
+        onPress={release.submitForm}
       />
     </>
   );

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { parseResult } from '@/components/forms/options';
 import {
   allowText,
   requireChoice,
@@ -15,7 +16,6 @@ import { LIMITS } from '@/generated/rules';
 import { i18n } from '@/locales/i18n';
 
 import { type Clock, readTime, requirePastTime } from '../pastTime';
-import { parseResult } from '../resultOptions';
 
 const EMPTY_RELEASE_FORM = {
   tempC: '',
@@ -62,7 +62,7 @@ export function getInitialValues(load: LoadRead): ReleaseValues {
   return { ...EMPTY_RELEASE_FORM, vacuumResult: load.bdPass ? 'pass' : '' };
 }
 
-export function needsBiologicalChoice(load: LoadRead): boolean {
+function needsBiologicalChoice(load: LoadRead): boolean {
   return load.requiresBiological && !load.biPass;
 }
 

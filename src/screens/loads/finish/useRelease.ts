@@ -5,9 +5,9 @@ import type { LoadRead, PackRead } from '@/generated/api';
 import type { Attachment } from '@/lib/sync/entries';
 import { useDraftForm } from '@/state/drafts';
 import { useFormatter } from '@/state/formatter';
+import { useLoadedPacks } from '@/state/loads';
 import { useCurrentTime } from '@/state/time';
 
-import { useLoadedPacks } from './LoadCards';
 import {
   buildReleaseSchema,
   getInitialValues,
@@ -34,7 +34,7 @@ export interface Release {
   setPhotos(photos: Attachment[]): void;
   setIsLate(isLate: boolean): void;
   mutation: ReleaseMutation;
-  submit(): void;
+  submitForm(): void;
   /** A failing release that waits for the operator's confirmation. */
   unconfirmedFailure: ReleaseRequest | null;
   cancelFailure(): void;
@@ -72,7 +72,7 @@ export function useRelease(load: LoadRead): Release {
       form.setValue('endDate', clock.formatter.formatIsoDate(load.expectedEndAt));
     },
     mutation,
-    submit: () => void form.handleSubmit(submitRequest)(),
+    submitForm: () => void form.handleSubmit(submitRequest)(),
     unconfirmedFailure,
     cancelFailure: () => setUnconfirmedFailure(null),
   };

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MainAction } from '@/components/controls/MainAction';
+import { FormErrorHint } from '@/components/forms/FormErrorHint';
 import { FormChoiceField, FormNoteField, FormTextField } from '@/components/forms/FormFields';
+import { listResultOptions } from '@/components/forms/options';
 
 import { BiologicalRecallDialog } from '../BiologicalRecallDialog';
-import { FieldErrorNotice } from '../FieldErrorNotice';
-import { listResultOptions } from '../resultOptions';
 import type { MachineTest } from './useMachineTest';
 
 export function TestResultFields({ test: { form, values } }: { test: MachineTest }): ReactElement {
@@ -48,12 +48,12 @@ export function TestAction({ test, passLabel }: TestActionProps): ReactElement {
   const saveLabel = (values.result === 'pass' && passLabel) || t('loads.test.save');
   return (
     <>
-      <FieldErrorNotice errors={test.form.formState.errors} />
+      <FormErrorHint control={test.form.control} message={t('loads.checkFields')} />
       <MainAction
         variant={isRecall ? 'danger' : 'primary'}
         label={isRecall ? t('loads.recall.review') : saveLabel}
         mutation={mutation}
-        onPress={test.submit}
+        onPress={test.submitForm}
       />
       {failure && (
         <BiologicalRecallDialog

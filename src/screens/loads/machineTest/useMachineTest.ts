@@ -17,7 +17,7 @@ export interface MachineTest {
   form: UseFormReturn<TestValues, unknown, TestRequest>;
   values: TestValues;
   mutation: { isPending: boolean; error: unknown };
-  submit(): void;
+  submitForm(): void;
   /** A failed biological test that waits until the user has seen what it recalls. */
   unconfirmedFailure: TestRequest | null;
   saveTest(request: TestRequest): void;
@@ -63,7 +63,7 @@ export function useMachineTest(
     form,
     values,
     mutation,
-    submit: () => void form.handleSubmit(submitRequest)(),
+    submitForm: () => void form.handleSubmit(submitRequest)(),
     unconfirmedFailure,
     saveTest,
     cancelFailure: () => setUnconfirmedFailure(null),

@@ -12,15 +12,15 @@ import {
   FormNoteField,
   FormTextField,
 } from '@/components/forms/FormFields';
+import { listResultOptions } from '@/components/forms/options';
 import { Row, Stack } from '@/components/layout/Stack';
 import { BIOLOGICAL_TEST_INTERVAL_DAYS, needsBiologicalTest } from '@/domain/equipment';
 import { formatLimits, getParamUnit, STEAM_PARAMS } from '@/domain/loadParams';
-import { holdsImplant } from '@/domain/loads';
+import { containsImplant } from '@/domain/loads';
 import type { PackRead } from '@/generated/api';
 import { useCollection } from '@/state/workingSet';
 
 import { DateTimeFields } from '../DateTimeFields';
-import { listResultOptions } from '../resultOptions';
 import type { StartForm } from './useStartForm';
 
 interface FieldsProps {
@@ -101,7 +101,7 @@ export function BiologicalNotice({
   const templates = useCollection('templates');
 
   function findMessage(): string | null {
-    if (holdsImplant(packs, templates)) return t('loads.station.implantNotice');
+    if (containsImplant(packs, templates)) return t('loads.station.implantNotice');
     if (program?.requiresBiological) return t('loads.station.programNotice');
     if (!machine || !needsBiologicalTest(machine, now)) return null;
     return t('loads.station.weeklyNotice', { days: BIOLOGICAL_TEST_INTERVAL_DAYS });

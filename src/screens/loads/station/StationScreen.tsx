@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MainAction } from '@/components/controls/MainAction';
 import type { BannerProps } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { FormErrorHint } from '@/components/forms/FormErrorHint';
 import { HeaderAction } from '@/components/layout/HeaderAction';
 import { ListLayout } from '@/components/layout/ListLayout';
 import { Screen } from '@/components/layout/Screen';
@@ -18,7 +19,6 @@ import { useDepartmentName } from '@/state/workingSet';
 import { SECTION_APPEARANCES } from '@/theme/icons';
 import { useIsWide } from '@/theme/useTheme';
 
-import { FieldErrorNotice } from '../FieldErrorNotice';
 import { usePrintStickers } from '../usePrintStickers';
 import { MachineField } from './MachineField';
 import { OpenLoads } from './OpenLoads';
@@ -140,18 +140,18 @@ function useStartNotice(load: LoadRead | null): BannerProps | null {
 
 function StartAction({ station }: { station: LoadStation }): ReactElement {
   const { t } = useTranslation();
-  const { startForm, isVacuumFailure, mutation, submit } = station;
+  const { startForm, isVacuumFailure, mutation, submitForm } = station;
   const count = station.list.packs.length;
   const labelKey = startForm.hasEnded ? 'loads.late.submit' : 'loads.station.start';
   return (
     <>
-      <FieldErrorNotice errors={startForm.form.formState.errors} />
+      <FormErrorHint control={startForm.form.control} message={t('loads.checkFields')} />
       {isVacuumFailure ? (
         <MainAction
           variant="danger"
           label={t('loads.station.saveVacuumFailure')}
           mutation={mutation}
-          onPress={submit}
+          onPress={submitForm}
         />
       ) : (
         <MainAction
@@ -159,7 +159,7 @@ function StartAction({ station }: { station: LoadStation }): ReactElement {
           label={count > 0 ? t(labelKey, { count }) : t('loads.station.startEmpty')}
           isDisabled={count === 0}
           mutation={mutation}
-          onPress={submit}
+          onPress={submitForm}
         />
       )}
     </>

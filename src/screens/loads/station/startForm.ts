@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { parseResult } from '@/components/forms/options';
 import {
   requireChoice,
   requireIf,
@@ -14,7 +15,6 @@ import { LIMITS } from '@/generated/rules';
 import { i18n } from '@/locales/i18n';
 
 import { type Clock, readTime, requirePastTime } from '../pastTime';
-import { parseResult } from '../resultOptions';
 
 export const EMPTY_START_FORM = {
   equipmentId: '',

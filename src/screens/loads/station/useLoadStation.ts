@@ -25,7 +25,7 @@ export interface LoadStation {
   startedLoad: LoadRead | null;
   /** A failed vacuum test is recorded, and no load starts. */
   isVacuumFailure: boolean;
-  submit(): void;
+  submitForm(): void;
 }
 
 export function useLoadStation(kind: LoadKind, onRewash: (pack: PackRead) => void): LoadStation {
@@ -121,6 +121,6 @@ export function useLoadStation(kind: LoadKind, onRewash: (pack: PackRead) => voi
     mutation,
     startedLoad,
     isVacuumFailure: startForm.needsVacuumTest && values.vacuumResult === 'fail',
-    submit: () => void form.handleSubmit(startLoad)(),
+    submitForm: () => void form.handleSubmit(startLoad)(),
   };
 }

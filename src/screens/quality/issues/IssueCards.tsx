@@ -13,7 +13,6 @@ import { LoadStatusChip } from '@/components/loads/LoadChips';
 import { CaptureButtons } from '@/components/media/CaptureButtons';
 import { MediaGallery } from '@/components/media/MediaGallery';
 import { PackRow, PackStatusChip } from '@/components/packs/PackRow';
-import { useRecallNames } from '@/components/recall/useRecallNames';
 import { joinDetails } from '@/domain/formatter';
 import { canRecallPack } from '@/domain/issues';
 import type { IssueDetail } from '@/generated/api';
@@ -23,6 +22,7 @@ import { useFormatter } from '@/state/formatter';
 import { useQueueMutation } from '@/state/mutations';
 import { useRecallProgress } from '@/state/recalls';
 import { useIsReadOnly } from '@/state/syncStatus';
+import { useStaffName } from '@/state/workingSet';
 
 import { ISSUE_STATUS_APPEARANCES } from '../issueAppearance';
 import { IssueLoadRow } from '../IssueLoadRow';
@@ -168,14 +168,14 @@ export function MediaCard({ issue }: IssueCardProps): ReactElement | null {
 export function HistoryCard({ issue }: IssueCardProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { getUserName } = useRecallNames();
+  const getStaffName = useStaffName();
   return (
     <LinkCard
       title={t('quality.detail.history')}
       items={[...issue.history].reverse()}
       renderItem={({ id, status, finding, userId, at }) => {
         const { icon, tone } = ISSUE_STATUS_APPEARANCES[status];
-        const byline = joinDetails(getUserName(userId), formatter.formatDateTime(at));
+        const byline = joinDetails(getStaffName(userId), formatter.formatDateTime(at));
         const isEarlierFinding = finding && finding !== issue.finding;
         return (
           <ListRow

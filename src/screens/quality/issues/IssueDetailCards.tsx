@@ -8,14 +8,13 @@ import { Banner } from '@/components/feedback/Banner';
 import { CachedNotice, QueryPlaceholder } from '@/components/feedback/QueryState';
 import { Card } from '@/components/layout/Card';
 import { Row, Stack } from '@/components/layout/Stack';
-import { useRecallNames } from '@/components/recall/useRecallNames';
 import { formatBarcode } from '@/domain/barcodes';
 import { joinDetails } from '@/domain/formatter';
 import { formatIssueTitle, isRecallOrigin, isUnsafeEventOrigin } from '@/domain/issues';
 import type { IssueDetail } from '@/generated/api';
 import { useFormatter } from '@/state/formatter';
 import { useIssue } from '@/state/issues';
-import { useCollection } from '@/state/workingSet';
+import { useCollection, useStaffName } from '@/state/workingSet';
 
 import { HistoryCard, LoadsCard, MediaCard, PacksCard, RecallCard } from './IssueCards';
 import { StatusActions } from './StatusActions';
@@ -24,7 +23,7 @@ import { getIssueAppearance, IssueStatusChip } from '../issueAppearance';
 function SummaryCard({ issue }: { issue: IssueDetail }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { getUserName } = useRecallNames();
+  const getStaffName = useStaffName();
   return (
     <Card>
       <Row>
@@ -41,7 +40,7 @@ function SummaryCard({ issue }: { issue: IssueDetail }): ReactElement {
         <Text variant="small">
           {joinDetails(
             t(`quality.origin.${issue.origin}`),
-            getUserName(issue.createdBy),
+            getStaffName(issue.createdBy),
             formatter.formatDateTime(issue.createdAt),
           )}
         </Text>

@@ -13,9 +13,9 @@ import { CachedNotice, QueryPlaceholder } from '@/components/feedback/QueryState
 import { ListLayout } from '@/components/layout/ListLayout';
 import { ListRow } from '@/components/layout/ListRow';
 import { Row, Stack } from '@/components/layout/Stack';
-import { useRecallNames } from '@/components/recall/useRecallNames';
 import { formatIssueTitle, ISSUE_STATUSES, ISSUE_TYPES } from '@/domain/issues';
 import { useFormatter } from '@/state/formatter';
+import { useLoadName } from '@/state/loads';
 import { useCurrentTime } from '@/state/time';
 
 import type { IssueList, ListedIssue } from './useIssueList';
@@ -90,7 +90,7 @@ export function IssueListPane({ list, selectedId, onSelect }: IssueListPaneProps
   const { t } = useTranslation();
   const formatter = useFormatter();
   const now = useCurrentTime();
-  const { getLoadName } = useRecallNames();
+  const getLoadName = useLoadName();
 
   function formatCreation({ createdAt }: ListedIssue): string {
     const isToday = formatter.formatIsoDate(createdAt) === formatter.formatIsoDate(now);

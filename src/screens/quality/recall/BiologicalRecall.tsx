@@ -15,7 +15,7 @@ import { useLoadName, useRecentLoads } from '@/state/loads';
 import { useCollection } from '@/state/workingSet';
 
 import { ConfirmAction } from './ConfirmAction';
-import { ScopeCard } from './scopeParts';
+import { ScopeCard } from './ScopeCard';
 import { useBiologicalRecall, WITHOUT_LOAD } from './useBiologicalRecall';
 
 export function BiologicalRecall(props: { equipmentId: string; loadId?: string }): ReactElement {

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MainAction } from '@/components/controls/MainAction';
 import { Text } from '@/components/controls/Text';
-
-import { FormErrorHint } from '../FormErrorHint';
+import { FormErrorHint } from '@/components/forms/FormErrorHint';
 
 export function ConfirmAction<Input extends FieldValues, Output>({
   control,
@@ -14,7 +13,7 @@ export function ConfirmAction<Input extends FieldValues, Output>({
   const { t } = useTranslation();
   return (
     <>
-      <FormErrorHint control={control} />
+      <FormErrorHint control={control} message={t('quality.formErrors')} />
       <Text variant="small" align="center">
         {t('recall.irreversible')}
       </Text>

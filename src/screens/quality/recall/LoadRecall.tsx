@@ -2,37 +2,34 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { FormNoteField } from '@/components/forms/FormFields';
 import { Card } from '@/components/layout/Card';
 import { PageLayout } from '@/components/layout/PageLayout';
 import { Screen } from '@/components/layout/Screen';
-import { useRecallNames } from '@/components/recall/useRecallNames';
-import { requireText } from '@/domain/fields';
-import { LIMITS } from '@/generated/rules';
+import { noteSchema } from '@/domain/fields';
 import { useSendWithClientId } from '@/state/clientIds';
+import { useLoadName } from '@/state/loads';
 import { useServerMutation } from '@/state/mutations';
 import { useLoadRecallScope } from '@/state/recalls';
 import { showToast } from '@/state/toast';
 
 import { ConfirmAction } from './ConfirmAction';
-import { ScopeCard, useOpenProgress } from './scopeParts';
+import { ScopeCard } from './ScopeCard';
 import { RECALL_ICON } from '../issueAppearance';
-
-const loadRecallSchema = z.object({ note: requireText(LIMITS.maxNoteLength) });
+import { useOpenProgress } from './useOpenProgress';
 
 export function LoadRecall({ loadId }: { loadId: string }): ReactElement {
   const { t } = useTranslation();
-  const { getLoadName } = useRecallNames();
+  const getLoadName = useLoadName();
   const openProgress = useOpenProgress();
   const sendWithClientId = useSendWithClientId();
   const scopeQuery = useLoadRecallScope(loadId);
   const load = scopeQuery.data?.loads[0];
   const count = scopeQuery.data?.recalledPackCount;
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(loadRecallSchema),
+    resolver: zodResolver(noteSchema),
     defaultValues: { note: '' },
   });
   const recall = useServerMutation((note: string, api) =>

@@ -14,9 +14,9 @@ import { useFormatter } from '@/state/formatter';
 import type { Appearance } from '@/theme/icons';
 
 import { GroupHeader } from './GroupHeader';
-import type { PackList, RetrievalRow } from './retrievalRows';
+import type { RetrievalList, RetrievalRow } from './retrievalRows';
 
-const LIST_APPEARANCES: Record<PackList, Appearance> = {
+const LIST_APPEARANCES: Record<RetrievalList, Appearance> = {
   toFetch: { icon: 'alert-outline', tone: 'red' },
   useNotReported: { icon: 'account-question-outline', tone: 'amber' },
   retrieved: { icon: 'check-circle', tone: 'green' },

@@ -24,7 +24,7 @@ function buildFacts(
 ): ReportBlock {
   const opened = joinDetails(
     formatter.formatDateTime(issue.createdAt),
-    names.getUserName(issue.createdBy),
+    names.getStaffName(issue.createdBy),
   );
   const retrieval =
     progress &&

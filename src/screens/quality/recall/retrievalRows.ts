@@ -1,14 +1,14 @@
 import type { RetrievalGroup, RetrievalPack } from '@/generated/api';
 
-export type PackList = 'toFetch' | 'useNotReported' | 'retrieved';
+export type RetrievalList = 'toFetch' | 'useNotReported' | 'retrieved';
 
 export type RetrievalRow = { key: string } & (
   | { kind: 'department'; deptId: string | null; retrievedCount: number; totalCount: number }
-  | { kind: 'section'; list: Exclude<PackList, 'toFetch'> }
-  | { kind: 'pack'; list: PackList; deptId: string | null; pack: RetrievalPack }
+  | { kind: 'section'; list: Exclude<RetrievalList, 'toFetch'> }
+  | { kind: 'pack'; list: RetrievalList; deptId: string | null; pack: RetrievalPack }
 );
 
-function buildPackRows(group: RetrievalGroup, list: PackList): RetrievalRow[] {
+function buildPackRows(group: RetrievalGroup, list: RetrievalList): RetrievalRow[] {
   const { deptId } = group;
   return group[list].map((pack) => ({
     key: `${deptId}|${pack.id}`,

@@ -14,7 +14,7 @@ import { useServerMutation } from '@/state/mutations';
 import { type FailedTest, useBiologicalRecallScope } from '@/state/recalls';
 import { showToast } from '@/state/toast';
 
-import { useOpenProgress } from './scopeParts';
+import { useOpenProgress } from './useOpenProgress';
 
 /** The value of `test` for a test that ran without a load. Any other value is a load's id. */
 export const WITHOUT_LOAD = 'without_load';

@@ -6,6 +6,7 @@ import { Field } from '@/components/controls/Field';
 import { MainAction } from '@/components/controls/MainAction';
 import { Banner } from '@/components/feedback/Banner';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
+import { FormErrorHint } from '@/components/forms/FormErrorHint';
 import { FormChoiceField, FormTextField } from '@/components/forms/FormFields';
 import { Card, CardHeader } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
@@ -19,7 +20,6 @@ import { ISSUE_TYPES } from '@/domain/issues';
 import { useLoadDetail } from '@/state/traces';
 
 import { useIssueReport } from './useIssueReport';
-import { FormErrorHint } from '../FormErrorHint';
 import { ISSUE_TYPE_ICONS } from '../issueAppearance';
 import { IssueLoadRow } from '../IssueLoadRow';
 
@@ -68,7 +68,7 @@ export function ReportIssueScreen({ route: { params } }: ScreenProps<'ReportIssu
         }
         footer={
           <>
-            <FormErrorHint control={control} />
+            <FormErrorHint control={control} message={t('quality.formErrors')} />
             <MainAction
               label={t('quality.report.submit')}
               mutation={report.mutation}

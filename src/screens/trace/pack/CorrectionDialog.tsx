@@ -12,8 +12,8 @@ import {
   FormTextField,
 } from '@/components/forms/FormFields';
 import { Dialog } from '@/components/layout/Dialog';
-import { useDevice } from '@/device/DeviceContext';
 import { joinDetails } from '@/domain/formatter';
+import { useSendWithClientId } from '@/state/clientIds';
 import { useServerMutation } from '@/state/mutations';
 import { showToast } from '@/state/toast';
 import { useActiveRecords } from '@/state/workingSet';
@@ -37,10 +37,9 @@ interface CorrectionDialogProps {
 /** It may hold a patient reference, so it is not stored as a draft. */
 export function CorrectionDialog({ entry, onClose }: CorrectionDialogProps): ReactElement {
   const { t } = useTranslation();
-  const device = useDevice();
+  const sendWithClientId = useSendWithClientId();
   const departments = useActiveRecords('departments');
   const [kinds] = useState(() => listCorrectionKinds(entry));
-  const [clientIds] = useState(() => new Map<string, string>());
   const { control, handleSubmit } = useForm<CorrectionFields, unknown, CorrectionValues>({
     resolver: zodResolver(correctionSchema),
     defaultValues: EMPTY_CORRECTION,
@@ -48,13 +47,11 @@ export function CorrectionDialog({ entry, onClose }: CorrectionDialogProps): Rea
   const kind = useWatch({ control, name: 'kind' });
   const isVoiding = kind === 'void_use' || kind === 'void_dispatch';
 
-  const save = useServerMutation(async (values: CorrectionValues, api) => {
-    // A retry repeats its clientId. Other values need a new one, or the server would ignore them.
-    const valuesKey = JSON.stringify(values);
-    const clientId = clientIds.get(valuesKey) ?? device.createUuid();
-    clientIds.set(valuesKey, clientId);
+  const save = useServerMutation((values: CorrectionValues, api) => {
     const correctedClientId = (entry.use ?? entry.dispatch)?.clientId ?? '';
-    await api.post('/corrections', { body: { ...values, clientId, correctedClientId } });
+    return sendWithClientId({ ...values, correctedClientId }, (body) =>
+      api.post('/corrections', { body }),
+    );
   });
 
   function confirmSave(): void {

@@ -6,7 +6,7 @@ import { i18n } from '@/locales/i18n';
 
 import { buildTimelineEntries } from '../timelineEntries';
 
-export interface Attachment {
+export interface ReportAttachment {
   media: MediaRead;
   caption: string;
 }
@@ -21,11 +21,11 @@ export interface ReportContext {
 const MAX_EMBEDDED_BYTES = 20 * 1024 * 1024;
 const CONCURRENT_DOWNLOAD_COUNT = 4;
 
-export function listLoadAttachments(load: TracedLoad): Attachment[] {
+export function listLoadAttachments(load: TracedLoad): ReportAttachment[] {
   return load.media.map((media) => ({ media, caption: formatLoadName(load) }));
 }
 
-export function listPackAttachments(trace: PackTrace, formatter: Formatter): Attachment[] {
+export function listPackAttachments(trace: PackTrace, formatter: Formatter): ReportAttachment[] {
   return [
     ...buildTimelineEntries(trace, formatter).flatMap(
       ({ title, at, details, signature, media }) => {
@@ -48,7 +48,7 @@ export function listPackAttachments(trace: PackTrace, formatter: Formatter): Att
 
 /** Signatures come before photos. An image that is left out is still listed in the document. */
 export async function downloadImages(
-  attachments: Attachment[],
+  attachments: ReportAttachment[],
   downloadImage: (mediaId: string) => Promise<string>,
 ): Promise<Map<string, string>> {
   const files = [...new Map(attachments.map(({ media }) => [media.id, media])).values()];
@@ -77,7 +77,7 @@ export async function downloadImages(
 
 /** Each file is listed with its SHA-256, so that a copy can be checked against the document. */
 export function buildAttachmentBlocks(
-  attachments: Attachment[],
+  attachments: ReportAttachment[],
   { images }: ReportContext,
 ): ReportBlock[] {
   if (attachments.length === 0) return [];

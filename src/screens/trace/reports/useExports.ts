@@ -3,7 +3,8 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useDevice } from '@/device/DeviceContext';
 import type { ApiClient } from '@/lib/api/client';
-import { AppError, describeError } from '@/lib/api/errors';
+import { describeError } from '@/lib/api/errors';
+import { fetchAllItems } from '@/lib/api/pagination';
 import { buildReport } from '@/lib/documents/report/buildReport';
 import type { Report } from '@/lib/documents/report/types';
 import { useDocuments } from '@/state/documents';
@@ -14,7 +15,7 @@ import { showToast } from '@/state/toast';
 import { type LoadFilters, type PatientFilters, readPatientUses } from '@/state/traces';
 
 import {
-  type Attachment,
+  type ReportAttachment,
   downloadImages,
   listLoadAttachments,
   listPackAttachments,
@@ -25,27 +26,10 @@ import { buildPackReport } from './packReport';
 import { buildPatientReport } from './patientReport';
 
 type Export = UseMutationResult<void, Error, void>;
-type Paging = { limit: number; cursor?: string };
-type ContextLoader = (attachments: Attachment[]) => Promise<ReportContext>;
+type ContextLoader = (attachments: ReportAttachment[]) => Promise<ReportContext>;
 
 const LOAD_LOG_PAGING = { limit: 200, maxItemCount: 2000 };
 const PATIENT_REPORT_PAGING = { limit: 50, maxItemCount: 300 };
-
-/** Refuses a list that is too long, because a shortened document would look complete. */
-async function readAllItems<Item>(
-  readPage: (paging: Paging) => Promise<{ items: Item[]; nextCursor: string | null }>,
-  { limit, maxItemCount }: { limit: number; maxItemCount: number },
-): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: string | undefined;
-  while (items.length < maxItemCount) {
-    const page = await readPage({ limit, cursor });
-    items.push(...page.items);
-    if (!page.nextCursor) return items;
-    cursor = page.nextCursor;
-  }
-  throw new AppError('report_too_large', `The list has over ${maxItemCount} items`);
-}
 
 function useExport(
   action: 'sharePdf' | 'printDocument',
@@ -80,7 +64,7 @@ export function usePackHistoryExport(barcode: string): Export {
 export function usePatientReportExport(filters: PatientFilters, scope: string): Export {
   const formatter = useFormatter();
   return useExport('sharePdf', async (api, loadContext) => {
-    const items = await readAllItems(
+    const items = await fetchAllItems(
       (paging) => readPatientUses(api, { ...filters, ...paging }),
       PATIENT_REPORT_PAGING,
     );
@@ -100,7 +84,7 @@ export function useLoadRecordPrint(loadId: string): Export {
 export function useLoadLogPrint(filters: LoadFilters, scope: string): Export {
   const formatter = useFormatter();
   return useExport('printDocument', async (api) => {
-    const loads = await readAllItems(
+    const loads = await fetchAllItems(
       (paging) => api.get('/loads', { query: { ...filters, ...paging } }),
       LOAD_LOG_PAGING,
     );

@@ -1,5 +1,3 @@
-/** What the recalls of one load and of a sterilizer's loads share. */
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,10 +25,4 @@ export function ScopeCard({ query, children }: ScopeCardProps): ReactElement {
       {query.data ? <RecallScopeSummary scope={query.data} /> : <QueryPlaceholder query={query} />}
     </Card>
   );
-}
-
-/** Returns a function that replaces the confirmation with the recall's progress. */
-export function useOpenProgress(): (issueId: string) => void {
-  const navigation = useNavigation();
-  return (issueId) => navigation.dispatch(StackActions.replace('RecallProgress', { issueId }));
 }
