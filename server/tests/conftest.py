@@ -52,6 +52,11 @@ def other_center(api):
 
 
 @pytest.fixture
+def washer(center):
+    return center.add_equipment("washer")
+
+
+@pytest.fixture
 def live_server(database_url):
     """The base URL of a real worker, with its sockets and scheduler."""
     with run_live_server() as base_url:

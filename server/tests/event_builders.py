@@ -46,3 +46,7 @@ def send_event(center, event_type, barcode, **values):
     """Send one event as the center's admin, and return its result."""
     event = build_event(center, event_type, barcode, **values)
     return post_events(center.admin, event).json()["results"][0]
+
+
+def collect_pack(center, pack):
+    return send_event(center, "collected", center.create_barcode(), previousBarcode=pack.barcode)

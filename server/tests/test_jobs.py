@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 from functools import partial
 from unittest.mock import Mock
 
-from tests.helpers import run_concurrently
+from tests.concurrency import run_concurrently
 from tests.live_server import run_live_server
 from tests.processes import wait_until
 from traymark.core.clock import get_current_time

@@ -10,7 +10,7 @@ from tests.accounts.requests import (
     post_user,
     read_mailed_code,
 )
-from tests.helpers import run_concurrently
+from tests.concurrency import run_concurrently
 from traymark.core.mail import OutboxMail
 
 

@@ -9,8 +9,8 @@ from tests.accounts.requests import (
     post_user,
     put_password,
 )
+from tests.concurrency import run_concurrently
 from tests.factories import build_email
-from tests.helpers import run_concurrently
 from traymark.accounts.rate_limits import ACCESS_CODE_LIMIT, PASSWORD_LIMIT, record_attempt
 
 

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.accounts.requests import post_login, post_user, put_user
-from tests.helpers import run_concurrently
+from tests.concurrency import run_concurrently
 from traymark.accounts.models import User
 
 

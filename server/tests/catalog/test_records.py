@@ -2,7 +2,7 @@
 
 import pytest
 
-from tests.helpers import run_concurrently
+from tests.concurrency import run_concurrently
 from traymark.accounts.models import AuditEntry
 
 

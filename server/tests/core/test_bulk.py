@@ -1,6 +1,6 @@
 from sqlalchemy import select
 
-from tests.helpers import capture_statements
+from tests.statements import capture_statements
 from traymark.core.records import load_records
 from traymark.core.writes import open_write
 from traymark.packs.events import EventValues, apply_event

@@ -4,7 +4,7 @@ import pytest
 import time_machine
 from pydantic import ValidationError
 
-from tests.helpers import run_concurrently
+from tests.concurrency import run_concurrently
 from tests.mail_server import ReceivedMail
 from traymark.core.clock import get_current_time
 from traymark.core.mail import MailText, OutboxMail, queue_mail

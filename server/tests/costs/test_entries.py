@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import text
 from sqlalchemy.exc import DBAPIError
 
+from tests.concurrency import run_concurrently
 from tests.cost_builders import (
     MONTH,
     PREVIOUS_MONTH,
@@ -12,7 +13,6 @@ from tests.cost_builders import (
     post_json,
     post_reversal,
 )
-from tests.helpers import run_concurrently
 from traymark.core.database import open_session
 
 

@@ -13,7 +13,7 @@ from tests.cost_builders import (
     post_entry,
     post_json,
 )
-from tests.helpers import capture_statements
+from tests.statements import capture_statements
 from traymark.accounts.permissions import STATIONS, Role
 from traymark.packs.models import Dispatch
 

@@ -10,7 +10,7 @@ from tests.cost_builders import (
     get_statement,
 )
 from tests.event_builders import send_event
-from tests.helpers import capture_statements
+from tests.statements import capture_statements
 from traymark.packs.models import RefusedEvent
 
 

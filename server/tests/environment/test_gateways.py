@@ -2,6 +2,7 @@ from dataclasses import asdict
 
 import pytest
 
+from tests.concurrency import run_concurrently
 from tests.environment_builders import (
     GatewayClient,
     add_room,
@@ -10,21 +11,10 @@ from tests.environment_builders import (
     list_alarms,
     post_reading,
 )
-from tests.helpers import run_concurrently
 from traymark.accounts.models import AuditEntry
 from traymark.core.mail import OutboxMail
 from traymark.environment.models import Gateway
 from traymark.environment.silence import raise_silence_alarms
-
-
-@pytest.fixture
-def room(center):
-    return add_room(center)
-
-
-@pytest.fixture
-def gateway(center, room):
-    return GatewayClient(center, room)
 
 
 def check_silence_after(minutes):

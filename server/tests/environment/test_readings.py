@@ -1,8 +1,6 @@
 import pytest
 
 from tests.environment_builders import (
-    GatewayClient,
-    add_room,
     advance_clock,
     build_reading,
     get_room,
@@ -11,18 +9,8 @@ from tests.environment_builders import (
     post_batch,
     post_reading,
 )
-from tests.helpers import capture_statements
+from tests.statements import capture_statements
 from traymark.core.writes import open_write
-
-
-@pytest.fixture
-def room(center):
-    return add_room(center)
-
-
-@pytest.fixture
-def gateway(center, room):
-    return GatewayClient(center, room)
 
 
 def test_room_shows_its_newest_reading(center, room, gateway):

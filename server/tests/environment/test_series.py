@@ -1,14 +1,7 @@
-import pytest
-
-from tests.environment_builders import add_room, build_reading, post_batch
+from tests.environment_builders import build_reading, post_batch
 from traymark.environment.schemas import MAX_READINGS_PER_BATCH
 
 MINUTES_PER_DAY = 24 * 60
-
-
-@pytest.fixture
-def room(center):
-    return add_room(center)
 
 
 def read_segments(center, room, values_by_age):

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.concurrency import run_concurrently
 from tests.environment_builders import (
     HUMIDITY_THRESHOLD,
     add_room,
@@ -9,7 +10,6 @@ from tests.environment_builders import (
     post_acknowledgement,
     post_reading,
 )
-from tests.helpers import run_concurrently
 
 NEGATIVE_PRESSURE_THRESHOLD = {
     "metric": "dp_pa",

@@ -31,11 +31,6 @@ def get_state(center, machine):
     return get_equipment_state(center.reload_record(machine), center.get_today())
 
 
-@pytest.fixture
-def washer(center):
-    return center.add_equipment("washer")
-
-
 def test_one_failed_line_makes_the_machine_due(center, washer):
     post_inspection(center, washer, checklist=FAILED_CHECKLIST, notes="Upper arm blocked")
 

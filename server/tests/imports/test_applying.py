@@ -2,7 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.helpers import capture_statements, run_concurrently
+from tests.concurrency import run_concurrently
+from tests.statements import capture_statements
 from tests.workbook_builders import (
     CLEAN_ROWS,
     HEADER,

@@ -5,8 +5,8 @@ import pytest
 from fastapi.encoders import jsonable_encoder
 
 from tests.event_builders import build_event, post_events, send_event
-from tests.helpers import capture_statements
 from tests.media_builders import upload_media
+from tests.statements import capture_statements
 from traymark.core.clock import get_current_time
 from traymark.quality.models import QualityIssue
 

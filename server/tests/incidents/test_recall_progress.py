@@ -1,7 +1,6 @@
 import pytest
 
-from tests.event_builders import send_event
-from tests.helpers import capture_statements
+from tests.event_builders import collect_pack, send_event
 from tests.load_builders import (
     recall_load,
     record_machine_test,
@@ -9,6 +8,7 @@ from tests.load_builders import (
     sterilize_packs,
     wash_packs,
 )
+from tests.statements import capture_statements
 from traymark.accounts.models import AuditEntry
 from traymark.packs.models import RefusedEvent
 from traymark.quality.models import QualityIssue
@@ -47,10 +47,6 @@ def list_barcodes_by_dept(progress, list_name):
 def use_pack(center, pack, dept_id=None, **values):
     send_event(center, "dispatched", pack.barcode, deptId=dept_id or center.department.id)
     send_event(center, "used", pack.barcode, **values)
-
-
-def collect_pack(center, pack):
-    send_event(center, "collected", center.create_barcode(), previousBarcode=pack.barcode)
 
 
 def test_packs_to_fetch_are_grouped_by_department(center):

@@ -9,11 +9,6 @@ def sterilizer(center):
 
 
 @pytest.fixture
-def washer(center):
-    return center.add_equipment("washer")
-
-
-@pytest.fixture
 def packed_packs(center):
     return center.add_packs("packed", 2)
 

@@ -3,7 +3,6 @@ from uuid import uuid4
 import pytest
 
 from tests.event_builders import send_event
-from tests.helpers import capture_statements
 from tests.load_builders import (
     list_pack_statuses,
     post_recall,
@@ -14,6 +13,7 @@ from tests.load_builders import (
     sterilize_packs,
     wash_packs,
 )
+from tests.statements import capture_statements
 from traymark.accounts.models import AuditEntry, Language
 from traymark.core.mail import OutboxMail
 from traymark.packs.models import ProcessEvent

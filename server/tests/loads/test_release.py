@@ -4,8 +4,8 @@ from uuid import uuid4
 
 import pytest
 
+from tests.concurrency import run_concurrently
 from tests.event_builders import send_event
-from tests.helpers import capture_statements, run_concurrently
 from tests.load_builders import (
     GRAVITY_PROGRAM,
     MANUAL_PROGRAM,
@@ -23,6 +23,7 @@ from tests.load_builders import (
     start_wash_load,
     wash_packs,
 )
+from tests.statements import capture_statements
 from traymark.core.clock import get_current_time
 from traymark.packs.models import ProcessEvent
 from traymark.quality.models import QualityIssue

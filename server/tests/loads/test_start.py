@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy.exc import IntegrityError
 
-from tests.helpers import run_concurrently
+from tests.concurrency import run_concurrently
 from tests.load_builders import (
     GRAVITY_PROGRAM,
     MANUAL_PROGRAM,

@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 
 import pytest
 
-from tests.helpers import capture_statements, run_concurrently
+from tests.concurrency import run_concurrently
 from tests.media_builders import (
     JPEG_BYTES,
     PNG_BYTES,
@@ -14,6 +14,7 @@ from tests.media_builders import (
     build_mp4_bytes,
     upload_media,
 )
+from tests.statements import capture_statements
 from traymark.core.database import open_session
 from traymark.core.settings import get_settings
 from traymark.media.models import Media

@@ -1,27 +1,17 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import httpx
-from sqlalchemy import text
 
+from tests.concurrency import count_blocked_statements
 from tests.databases import create_temporary_database
 from tests.factories import PASSWORD, build_email
 from tests.processes import ServerProcess, find_free_port, run_command, wait_until
-from traymark.core.database import open_session
 from traymark.core.writes import open_write
 
 
 def create_center(email, **environment):
     arguments = ("create-center", "--name", "North Clinic", "--admin-email", email)
     return run_command(*arguments, **{"ADMIN_PASSWORD": PASSWORD} | environment)
-
-
-def count_blocked_statements():
-    query = text(
-        "SELECT count(*) FROM pg_stat_activity "
-        "WHERE datname = current_database() AND wait_event_type = 'Lock'"
-    )
-    with open_session() as session:
-        return session.scalar(query)
 
 
 def test_created_administrator_can_sign_in(anonymous_client):

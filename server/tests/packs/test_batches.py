@@ -1,7 +1,8 @@
 from functools import partial
 
+from tests.concurrency import run_concurrently
 from tests.event_builders import build_event, post_events, send_event
-from tests.helpers import capture_statements, run_concurrently
+from tests.statements import capture_statements
 from traymark.packs.models import ProcessEvent, RefusedEvent
 
 

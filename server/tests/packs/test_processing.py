@@ -2,16 +2,12 @@ from datetime import timedelta
 
 import pytest
 
-from tests.event_builders import build_new_pack, send_event
+from tests.event_builders import build_new_pack, collect_pack, send_event
 from traymark.core.clock import get_current_time
 from traymark.packs.models import Pack
 from traymark.quality.models import QualityIssue
 
 ONE_FORCEPS_SHORT = [{"itemIndex": 1, "actual": 1}]
-
-
-def collect_pack(center, pack):
-    return send_event(center, "collected", center.create_barcode(), previousBarcode=pack.barcode)
 
 
 def list_issue_types(center):

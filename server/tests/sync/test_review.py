@@ -3,8 +3,8 @@ from functools import partial
 
 import pytest
 
+from tests.concurrency import run_concurrently
 from tests.event_builders import build_event, post_events, send_event
-from tests.helpers import run_concurrently
 from traymark.core.clock import get_current_time
 from traymark.packs.models import Dispatch, PatientUse, RefusedEvent
 

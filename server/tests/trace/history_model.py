@@ -10,7 +10,7 @@ from tests.load_builders import (
     start_sterilizer_load,
     start_wash_load,
 )
-from tests.trace.requests import collect_pack
+from tests.trace.requests import start_cycle
 
 PATIENT_REFS = ("P-1001", "P-1002", "P-1003")
 READY_STATUSES = {"wash": "counted", "sterilize": "packed"}
@@ -143,7 +143,7 @@ class HistoryModel:
         packs = [pack for pack in self.packs if pack.status in statuses and not pack.is_returned]
         if pack := self.choose_one(packs):
             pack.is_returned = True
-            self.packs.append(ModelPack(collect_pack(self.center, pack.record), "collected"))
+            self.packs.append(ModelPack(start_cycle(self.center, pack.record), "collected"))
 
     def recall_load(self):
         if load := self.choose_one([load for load in self.loads if not load.is_recalled]):

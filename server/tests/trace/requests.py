@@ -38,7 +38,7 @@ def use_new_pack(center, status="dispatched", **values):
     return pack
 
 
-def collect_pack(center, previous_pack=None, **values):
+def start_cycle(center, previous_pack=None, **values):
     barcode = center.create_barcode()
     previous_barcode = previous_pack.barcode if previous_pack else None
     send_event(center, "collected", barcode, previousBarcode=previous_barcode, **values)
@@ -53,7 +53,7 @@ def upload_signature(center):
 
 def process_pack(center):
     """Take a new pack from collection to the sterile store with nothing missing or unusual."""
-    pack = collect_pack(center, signatureMediaId=upload_signature(center))
+    pack = start_cycle(center, signatureMediaId=upload_signature(center))
     send_event(center, "counted", pack.barcode)
     wash_packs(center, [pack], center.add_equipment("washer", name="Washer 2"))
     checker = center.add_user("pack_steril", display_name="Liu Yang")

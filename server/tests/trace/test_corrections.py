@@ -3,14 +3,14 @@ from uuid import uuid4
 
 import pytest
 
+from tests.concurrency import run_concurrently
 from tests.event_builders import send_event
-from tests.helpers import run_concurrently
 from tests.trace.requests import (
-    collect_pack,
     list_used_barcodes,
     post_correction,
     read_trace,
     record_event,
+    start_cycle,
 )
 from traymark.accounts.models import AuditEntry
 from traymark.accounts.permissions import Role
@@ -92,7 +92,7 @@ def test_use_of_an_unknown_barcode_can_be_corrected(center):
 
 
 def test_returned_pack_can_be_corrected(center, pack, use_id):
-    collect_pack(center, pack)
+    start_cycle(center, pack)
 
     assert post_correction(center, "void_use", use_id).status_code == 201
 

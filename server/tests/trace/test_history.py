@@ -3,7 +3,6 @@ from datetime import datetime
 import pytest
 
 from tests.event_builders import send_event
-from tests.helpers import capture_statements
 from tests.load_builders import (
     get_success_body,
     recall_load,
@@ -11,6 +10,7 @@ from tests.load_builders import (
     sterilize_packs,
     wash_packs,
 )
+from tests.statements import capture_statements
 
 
 def list_ids(center, path, **params):

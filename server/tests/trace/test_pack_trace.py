@@ -3,14 +3,14 @@ from uuid import uuid4
 import pytest
 
 from tests.event_builders import send_event
-from tests.helpers import capture_statements
 from tests.load_builders import sterilize_packs
 from tests.media_builders import upload_media
+from tests.statements import capture_statements
 from tests.trace.requests import (
-    collect_pack,
     process_pack,
     read_trace,
     record_event,
+    start_cycle,
     upload_signature,
     use_new_pack,
 )
@@ -39,7 +39,7 @@ def test_trace_names_the_machines_of_its_loads(center):
 
 
 def test_handover_names_the_operator_the_department_and_the_nurse(center):
-    [event] = read_trace(center.admin, collect_pack(center).barcode)["events"]
+    [event] = read_trace(center.admin, start_cycle(center).barcode)["events"]
 
     assert event["userName"] == center.admin.user.display_name
     assert event["deptName"] == center.department.name
@@ -76,14 +76,14 @@ def test_count_keeps_its_lines_after_the_template_changes(center):
 
 
 def test_signature_is_null_until_its_file_arrives(center):
-    [event] = read_trace(center.admin, collect_pack(center).barcode)["events"]
+    [event] = read_trace(center.admin, start_cycle(center).barcode)["events"]
 
     assert event["signatureMediaId"] is not None
     assert event["signature"] is None
 
 
 def test_signature_of_another_center_is_not_shown(center, other_center):
-    pack = collect_pack(center, signatureMediaId=upload_signature(other_center))
+    pack = start_cycle(center, signatureMediaId=upload_signature(other_center))
 
     assert read_trace(center.admin, pack.barcode)["events"][0]["signature"] is None
 
@@ -100,8 +100,8 @@ def test_event_lists_its_photos(center):
 
 def test_trace_links_the_earlier_and_later_cycle(center):
     first_cycle = center.add_pack("used")
-    second_cycle = center.update_record(collect_pack(center, first_cycle), status="used")
-    third_cycle = collect_pack(center, second_cycle)
+    second_cycle = center.update_record(start_cycle(center, first_cycle), status="used")
+    third_cycle = start_cycle(center, second_cycle)
 
     trace = read_trace(center.admin, second_cycle.barcode)
 

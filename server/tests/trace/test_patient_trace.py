@@ -3,9 +3,9 @@ from datetime import timedelta
 import pytest
 
 from tests.event_builders import build_event, post_events, send_event
-from tests.helpers import capture_statements
 from tests.load_builders import sterilize_packs
-from tests.trace.requests import collect_pack, list_used_barcodes, search_patient, use_new_pack
+from tests.statements import capture_statements
+from tests.trace.requests import list_used_barcodes, search_patient, start_cycle, use_new_pack
 from traymark.accounts.models import AuditEntry
 from traymark.accounts.permissions import STATIONS, Role
 
@@ -20,7 +20,7 @@ def add_cycles(center, patient_refs):
     """Add consecutive cycles of one set. None stands for a cycle with no use report."""
     cycles = []
     for patient_ref in patient_refs:
-        pack = collect_pack(center, cycles[-1] if cycles else None)
+        pack = start_cycle(center, cycles[-1] if cycles else None)
         cycles.append(center.update_record(pack, status="dispatched"))
         if patient_ref:
             send_event(center, "used", pack.barcode, patientRef=patient_ref)

@@ -3,12 +3,12 @@ from datetime import timedelta
 from tests.event_builders import send_event
 from tests.load_builders import PASSING_PARAMS, recall_load, sterilize_packs, wash_packs
 from tests.trace.requests import (
-    collect_pack,
     list_finding_codes,
     post_correction,
     process_pack,
     read_trace,
     record_event,
+    start_cycle,
     use_new_pack,
 )
 from traymark.core.clock import get_current_time
@@ -91,7 +91,7 @@ def test_packer_who_also_checks_is_noted(center):
 
 
 def test_missing_signature_file_is_pending(center):
-    assert list_finding_codes(center, collect_pack(center).barcode) == ["signature_pending"]
+    assert list_finding_codes(center, start_cycle(center).barcode) == ["signature_pending"]
 
 
 def test_early_release_is_noted(center):
@@ -118,7 +118,7 @@ def test_implant_load_waits_for_its_biological_result(center):
 
 def test_return_without_a_use_report_is_noted(center):
     pack = center.add_pack("dispatched")
-    collect_pack(center, pack)
+    start_cycle(center, pack)
 
     assert "use_not_reported" in list_finding_codes(center, pack.barcode)
 

@@ -28,9 +28,6 @@ class Actor:
     def language(self) -> Language:
         return self.user.language or self.center.language
 
-    def has_permission(self, permission: Permission) -> bool:
-        return permission in self.user.permissions
-
 
 def authenticate_token(token: str) -> Actor:
     """Read the user on every call, so that a role change or deactivation applies at once."""

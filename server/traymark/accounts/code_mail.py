@@ -1,7 +1,6 @@
-from zoneinfo import ZoneInfo
-
 from traymark.accounts.access_codes import IssuedCode
 from traymark.accounts.models import Center, Language, User
+from traymark.core.clock import format_local_time
 from traymark.core.mail import MailText, queue_mail
 from traymark.core.writes import Write
 
@@ -53,13 +52,11 @@ def queue_code_mail(write: Write, user: User, issued_code: IssuedCode) -> None:
     center = write.session.get_one(Center, write.center_id)
     texts = RESET_TEXTS if user.has_password else INVITATION_TEXTS
     template = texts[user.language or center.language]
-    expires_at = issued_code.expires_at.astimezone(ZoneInfo(center.time_zone))
     values = {
         "center": center.name,
         "name": user.display_name,
         "email": user.email,
         "code": issued_code.code,
-        "expiry": f"{expires_at:%Y-%m-%d %H:%M}",
+        "expiry": format_local_time(issued_code.expires_at, center.time_zone),
     }
-    mail_text = MailText(template.subject.format(**values), template.body.format(**values))
-    queue_mail(write, user.email, mail_text)
+    queue_mail(write, user.email, template.fill_placeholders(values))

@@ -18,7 +18,7 @@ from traymark.accounts.schemas import PasswordChangeInput, SetPasswordInput
 from traymark.accounts.sessions import start_session
 from traymark.core.database import open_session
 from traymark.core.errors import ConflictError, InvalidInputError
-from traymark.core.settings import get_settings
+from traymark.core.mail import is_mail_configured
 from traymark.core.writes import Write, open_write
 
 
@@ -68,7 +68,7 @@ def replace_password(write: Write, user: User, password_hash: str) -> None:
 
 def check_reset_request(email: str) -> None:
     """Refuse only for reasons that are the same whether or not `email` has a user."""
-    if get_settings().smtp_host is None:
+    if not is_mail_configured():
         raise ConflictError(AccountErrorCode.MAIL_UNAVAILABLE, "SMTP_HOST is not set")
     record_attempt(RESET_MAIL_LIMIT, email)
 

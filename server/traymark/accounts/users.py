@@ -11,9 +11,9 @@ from traymark.accounts.models import User
 from traymark.accounts.permissions import Role
 from traymark.accounts.schemas import UserInput, UserInvitation, UserRead, UserUpdate
 from traymark.core.errors import ConflictError
+from traymark.core.mail import is_mail_configured
 from traymark.core.records import increment_version
 from traymark.core.schemas import Page
-from traymark.core.settings import get_settings
 from traymark.core.writes import Write
 
 
@@ -59,7 +59,7 @@ def invite_user(write: Write, user: User, *, prefer_mail: bool = True) -> UserIn
     if not user.active:
         raise ConflictError(AccountErrorCode.USER_INACTIVE, f"User {user.id} is deactivated")
     issued_code = issue_access_code(write, user, is_self_service=False)
-    is_mailed = prefer_mail and get_settings().smtp_host is not None
+    is_mailed = prefer_mail and is_mail_configured()
     if is_mailed:
         queue_code_mail(write, user, issued_code)
     return UserInvitation(

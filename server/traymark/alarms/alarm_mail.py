@@ -1,8 +1,7 @@
-from zoneinfo import ZoneInfo
-
 from traymark.accounts.models import Center, Language
 from traymark.alarms.models import Alarm, Metric
 from traymark.alarms.schemas import ThresholdLimits
+from traymark.core.clock import format_local_time
 from traymark.core.mail import MailText
 
 UNITS = {Metric.TEMP_C: "°C", Metric.RH_PCT: "% RH", Metric.DP_PA: "Pa"}
@@ -41,9 +40,9 @@ SILENCE_TEMPLATES = {
 
 
 def fill_template(template: MailText, alarm: Alarm, center: Center, **values: str) -> MailText:
-    time = alarm.observed_at.astimezone(ZoneInfo(center.time_zone))
-    values |= {"center": center.name, "room": alarm.room_name, "time": f"{time:%Y-%m-%d %H:%M}"}
-    return MailText(template.subject.format(**values), template.body.format(**values))
+    time = format_local_time(alarm.observed_at, center.time_zone)
+    values |= {"center": center.name, "room": alarm.room_name, "time": time}
+    return template.fill_placeholders(values)
 
 
 def render_threshold_mail(alarm: Alarm, center: Center, language: Language) -> MailText:

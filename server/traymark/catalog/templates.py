@@ -5,14 +5,14 @@ from sqlalchemy.orm import Session
 from traymark.catalog.models import PackingMaterial, SetTemplate, TemplateRevision
 from traymark.catalog.rates import load_rate_history, record_rate
 from traymark.catalog.schemas import TemplateDetail, TemplateInput, TemplateRead, TemplateUpdate
-from traymark.catalog.uniqueness import check_code_is_free
+from traymark.catalog.uniqueness import check_unique
 from traymark.core.clock import get_current_time
 from traymark.core.records import get_record, increment_version
 from traymark.core.writes import Write
 
 
 def create_template(write: Write, values: TemplateInput, user_id: UUID) -> SetTemplate:
-    check_code_is_free(write, SetTemplate, values.code)
+    check_unique(write, SetTemplate.code, values.code)
     get_record(write.session, PackingMaterial, write.center_id, values.packing_material_id)
     template_id = uuid4()
     template = SetTemplate(
@@ -32,7 +32,7 @@ def update_template(
     template = get_record(write.session, SetTemplate, write.center_id, template_id)
     previous = build_template_detail(write.session, template)
     increment_version(template, values.version)
-    check_code_is_free(write, SetTemplate, values.code, template.id)
+    check_unique(write, SetTemplate.code, values.code, template.id)
     get_record(write.session, PackingMaterial, write.center_id, values.packing_material_id)
     revised_fields = {"name", "is_implant", "items"}
     if values.model_dump(include=revised_fields) != previous.model_dump(include=revised_fields):

@@ -12,3 +12,7 @@ def get_local_date(instant: datetime, time_zone: str) -> date:
 
 def get_day_start(day: date, time_zone: str) -> datetime:
     return datetime(day.year, day.month, day.day, tzinfo=ZoneInfo(time_zone))
+
+
+def format_local_time(instant: datetime, time_zone: str) -> str:
+    return f"{instant.astimezone(ZoneInfo(time_zone)):%Y-%m-%d %H:%M}"

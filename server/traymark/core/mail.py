@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime
 
@@ -13,6 +14,9 @@ from traymark.core.writes import Write
 class MailText:
     subject: str
     body: str
+
+    def fill_placeholders(self, values: Mapping[str, object]) -> "MailText":
+        return MailText(self.subject.format_map(values), self.body.format_map(values))
 
 
 class OutboxMail(CenterRecord, kw_only=True):

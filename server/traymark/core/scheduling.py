@@ -44,10 +44,6 @@ def get_local_midnight(now: datetime, time_zone: str) -> datetime:
     return get_day_start(get_local_date(now, time_zone), time_zone).astimezone(UTC)
 
 
-def get_minute_start(now: datetime, _time_zone: str) -> datetime:
-    return now.replace(second=0, microsecond=0)
-
-
 def run_job_if_due(job: CenterJob, center_id: UUID, period_start: datetime) -> None:
     """Log a failure instead of raising it: other centers go on, and the next call retries."""
     try:

@@ -5,7 +5,7 @@ from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.orm import Session
 
 from traymark.alarms.models import Metric
-from traymark.catalog.uniqueness import check_name_is_free
+from traymark.catalog.uniqueness import check_unique
 from traymark.core.clock import get_current_time
 from traymark.core.records import get_record, increment_version
 from traymark.core.writes import Write
@@ -16,7 +16,7 @@ from traymark.environment.silence import build_silence_condition
 
 
 def create_room(write: Write, values: RoomInput) -> Room:
-    check_name_is_free(write, Room, values.name)
+    check_unique(write, Room.name, values.name)
     room = Room(center_id=write.center_id, name=values.name, zone=values.zone)
     write.session.add(room)
     replace_thresholds(write, room, values.thresholds)
@@ -26,7 +26,7 @@ def create_room(write: Write, values: RoomInput) -> Room:
 def update_room(write: Write, room_id: UUID, values: RoomUpdate) -> Room:
     room = get_record(write.session, Room, write.center_id, room_id)
     increment_version(room, values.version)
-    check_name_is_free(write, Room, values.name, room.id)
+    check_unique(write, Room.name, values.name, room.id)
     room.name = values.name
     room.zone = values.zone
     room.active = values.active

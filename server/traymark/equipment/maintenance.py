@@ -5,16 +5,16 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from traymark.accounts.models import Center, Language
+from traymark.accounts.models import Center
 from traymark.accounts.staff_mail import queue_alert_mail
 from traymark.core.clock import get_local_date
 from traymark.core.errors import InvalidInputError
-from traymark.core.mail import MailText
 from traymark.core.pagination import PageQuery, build_page, select_page
 from traymark.core.records import get_record
 from traymark.core.schemas import Page
 from traymark.core.writes import Write
 from traymark.equipment.errors import EquipmentErrorCode
+from traymark.equipment.maintenance_mail import render_maintenance_mail
 from traymark.equipment.models import Equipment, MaintenanceTask
 from traymark.equipment.schemas import MaintenanceInput, MaintenanceTaskRead
 
@@ -78,18 +78,3 @@ def announce_maintenance(write: Write) -> None:
         if due_date <= horizon and due_date != equipment.announced_due_date:
             equipment.announced_due_date = due_date
             queue_alert_mail(write, partial(render_maintenance_mail, equipment))
-
-
-def render_maintenance_mail(equipment: Equipment, center: Center, language: Language) -> MailText:
-    name, due_date = equipment.name, equipment.maintenance_due_date
-    if language == Language.ZH:
-        return MailText(
-            f"{name}的保养于 {due_date} 到期",
-            f"{center.name}\n\n{name}的保养于 {due_date} 到期。"
-            "自当天起，在 Traymark 中登记保养之前，该设备不能使用。",
-        )
-    return MailText(
-        f"Maintenance of {name} is due on {due_date}",
-        f"{center.name}\n\nMaintenance of {name} is due on {due_date}. From that day it cannot "
-        "be used until the maintenance is recorded in Traymark.",
-    )

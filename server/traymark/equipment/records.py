@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from traymark.catalog.uniqueness import check_name_is_free
+from traymark.catalog.uniqueness import check_unique
 from traymark.core.errors import ConflictError
 from traymark.core.records import get_record, increment_version
 from traymark.core.writes import Write
@@ -11,7 +11,7 @@ from traymark.equipment.schemas import EquipmentInput, EquipmentUpdate
 
 
 def create_equipment(write: Write, values: EquipmentInput) -> Equipment:
-    check_name_is_free(write, Equipment, values.name)
+    check_unique(write, Equipment.name, values.name)
     check_maintenance_date(write, values.last_maint_at, field="lastMaintAt")
     equipment = Equipment(center_id=write.center_id, **values.model_dump())
     write.session.add(equipment)
@@ -21,7 +21,7 @@ def create_equipment(write: Write, values: EquipmentInput) -> Equipment:
 def update_equipment(write: Write, equipment_id: UUID, values: EquipmentUpdate) -> Equipment:
     equipment = get_record(write.session, Equipment, write.center_id, equipment_id)
     increment_version(equipment, values.version)
-    check_name_is_free(write, Equipment, values.name, equipment.id)
+    check_unique(write, Equipment.name, values.name, equipment.id)
     check_maintenance_date(write, values.last_maint_at, field="lastMaintAt")
     if values.kind != equipment.kind and has_cycle_history(equipment):
         detail = f"Equipment {equipment.id} has loads or tests as a {equipment.kind}"

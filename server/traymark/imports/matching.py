@@ -47,7 +47,7 @@ def match_drafts(
             yield draft, matches[0] if matches else None
 
 
-def generate_free_codes(
+def generate_unused_codes(
     prefix: str, drafts: Sequence[Draft], records: Sequence[StoredRecord]
 ) -> Iterator[str]:
     taken_keys = {draft.get_key(ImportField.CODE) for draft in drafts}

@@ -12,7 +12,7 @@ from traymark.core.records import get_record
 from traymark.imports.cells import clean_text
 from traymark.imports.columns import COLUMNS, FieldValue
 from traymark.imports.drafts import Draft, Item, build_template_drafts
-from traymark.imports.matching import generate_free_codes, match_drafts
+from traymark.imports.matching import generate_unused_codes, match_drafts
 from traymark.imports.materials import MaterialResolver
 from traymark.imports.schemas import (
     ImportedMaterial,
@@ -105,12 +105,12 @@ def build_plan(
         else None,
         file.drafts,
     )
-    free_codes = generate_free_codes(CODE_PREFIXES[file.kind], file.drafts, records)
+    unused_codes = generate_unused_codes(CODE_PREFIXES[file.kind], file.drafts, records)
     changes = []
     unchanged_count = 0
     for draft, stored in match_drafts(file.drafts, records, problems):
         if stored is None:
-            code = draft.values.get(ImportField.CODE) or next(free_codes)
+            code = draft.values.get(ImportField.CODE) or next(unused_codes)
             values = NEW_RECORD_VALUES[file.kind] | draft.values | {ImportField.CODE: code}
             contents = Contents(values, draft.items)
         else:

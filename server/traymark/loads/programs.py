@@ -5,7 +5,7 @@ from pydantic.alias_generators import to_camel
 
 from traymark.accounts.audit import audit_creation, audit_update
 from traymark.accounts.models import User
-from traymark.catalog.uniqueness import check_name_is_free
+from traymark.catalog.uniqueness import check_unique
 from traymark.core.errors import CoreErrorCode, InvalidInputError
 from traymark.core.records import get_record, increment_version
 from traymark.core.writes import Write
@@ -26,7 +26,7 @@ LIMIT_RANGES = (("min_temp_c", "max_temp_c"), PRESSURE_LIMITS)
 
 
 def create_program(write: Write, user: User, values: ProgramInput) -> Program:
-    check_name_is_free(write, Program, values.name)
+    check_unique(write, Program.name, values.name)
     program = Program(
         center_id=write.center_id,
         name=values.name,
@@ -46,7 +46,7 @@ def update_program(write: Write, user: User, program_id: UUID, values: ProgramUp
     program = get_record(write.session, Program, write.center_id, program_id)
     before = ProgramRead.model_validate(program)
     increment_version(program, values.version)
-    check_name_is_free(write, Program, values.name, program.id)
+    check_unique(write, Program.name, values.name, program.id)
     program.name = values.name
     program.limits = build_limits(program.method, values)
     program.requires_biological = values.requires_biological

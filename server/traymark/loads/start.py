@@ -45,7 +45,7 @@ def start_load(write: Write, actor: Actor, values: LoadStart) -> Load:
     if load.equipment_id is not None:
         machine = get_record(write.session, Equipment, write.center_id, load.equipment_id)
         check_machine_state(write.session, machine, load)
-        check_machine_is_free(write.session, load)
+        check_machine_is_idle(write.session, load)
         if load.method is ProgramMethod.PRE_VACUUM:
             check_vacuum_test(write.session, machine, load, actor.center.time_zone)
             load.bd_pass = True
@@ -112,7 +112,7 @@ def check_machine_state(session: Session, machine: Equipment, load: Load) -> Non
         raise ConflictError(LoadErrorCode.MACHINE_UNAVAILABLE, detail, field="equipmentId")
 
 
-def check_machine_is_free(session: Session, load: Load) -> None:
+def check_machine_is_idle(session: Session, load: Load) -> None:
     machine_loads = select(Load.id).where(Load.equipment_id == load.equipment_id).limit(1)
     overlapping = machine_loads.where(or_(Load.ended_at.is_(None), Load.ended_at > load.started_at))
     if load.ended_at is not None:

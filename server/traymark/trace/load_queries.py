@@ -28,7 +28,7 @@ from traymark.trace.json_queries import (
 from traymark.trace.load_schemas import LoadDetail, PackSummary, TracedLoad, TracedMachineTest
 
 
-def check_use_exists(barcode: Expression) -> ColumnElement[bool]:
+def has_use_report(barcode: Expression) -> ColumnElement[bool]:
     """Match by barcode, because a use that is reported before its pack syncs has no pack id."""
     conditions = (PatientUse.center_id == CENTER_ID, PatientUse.barcode == barcode)
     query = select(PatientUse.id).where(*conditions, ~PatientUse.is_void).limit(1)
@@ -58,7 +58,7 @@ def select_pack_summaries(schema: type[PackSummary] = PackSummary) -> AnySelect:
         Pack,
         is_returned=Pack.returned_at.is_not(None),
         dept_name=select_location_name(Pack.dept_id, Pack.barcode),
-        is_used=check_use_exists(Pack.barcode),
+        is_used=has_use_report(Pack.barcode),
     )
 
 

@@ -27,7 +27,7 @@ from traymark.trace.json_queries import (
     select_fields,
     select_json_text,
 )
-from traymark.trace.load_queries import check_use_exists, select_load_packs
+from traymark.trace.load_queries import has_use_report, select_load_packs
 from traymark.trace.pack_queries import select_barcode_uses, select_pack_records, select_uses
 from traymark.trace.pack_trace import build_trace
 from traymark.trace.patient_schemas import (
@@ -62,7 +62,7 @@ def select_neighbor_cycles(barcode: Expression, *, is_earlier: bool) -> ColumnEl
         .join_from(chain, Pack, link)
         .where(
             chain.c.distance < MAX_CYCLE_DISTANCE,
-            (chain.c.distance == 0) | ~check_use_exists(chain.c.barcode),
+            (chain.c.distance == 0) | ~has_use_report(chain.c.barcode),
         )
     )
     uses = build_json_array(select_barcode_uses(chain.c.barcode).where(~PatientUse.is_void))

@@ -1,4 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 
 from sqlalchemy import event
@@ -19,9 +18,3 @@ def capture_statements():
         yield statements
     finally:
         event.remove(get_engine(), "before_cursor_execute", record_statement)
-
-
-def run_concurrently(*functions):
-    with ThreadPoolExecutor(len(functions)) as executor:
-        futures = [executor.submit(function) for function in functions]
-        return [future.result() for future in futures]
