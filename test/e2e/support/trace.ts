@@ -2,7 +2,7 @@ import { findButton, findField, openSection, scanCode } from './actions';
 
 export const PATIENT_FIELD = /^(Patient record number|病案号)$/;
 
-export function reportUses(center, packs, patientRef) {
+function reportUses(center, packs, patientRef) {
   const procedure = { procedureDate: new Date().toISOString().slice(0, 10), theatre: 'Theatre 2' };
   return center.sendEvents(
     packs.map(({ barcode }) => ({ type: 'used', barcode, patientRef, ...procedure })),

@@ -13,7 +13,7 @@ export interface ListedRecord {
   active: boolean;
 }
 
-export interface RecordRow extends Pick<ListRowProps, 'title' | 'leading' | 'trailing'> {
+export interface RecordRow extends Pick<ListRowProps, 'title' | 'leading' | 'trailing' | 'action'> {
   subtitle: string;
 }
 
@@ -68,7 +68,7 @@ export function RecordList<Item extends ListedRecord>(props: RecordListProps<Ite
           {...row}
           trailing={record.active ? row.trailing : inactiveChip}
           isSelected={record.id === selectedId}
-          hasChevron
+          hasChevron={!row.action}
           onPress={() => onSelect(record)}
         />
       )}

@@ -12,6 +12,7 @@ import { useCollection } from '@/state/workingSet';
 import { useIsWide } from '@/theme/useTheme';
 
 import { ADMIN_ICONS } from '../icons';
+import { TemplateMenu } from './TemplateMenu';
 import { RecordList } from '../records/RecordList';
 
 export function TemplatesScreen(): ReactElement {
@@ -56,6 +57,14 @@ export function TemplatesScreen(): ReactElement {
           ),
           leading: <IconTile icon={ADMIN_ICONS.Templates} tone="indigo" size={40} />,
           trailing: template.isImplant && <Chip tone="amber" label={t('terms.implant')} />,
+          action: (
+            <TemplateMenu
+              name={template.name}
+              onOpenForm={({ isCopy }) =>
+                navigation.navigate('TemplateForm', { templateId: template.id, isCopy })
+              }
+            />
+          ),
         })}
         empty={
           <EmptyState
