@@ -20,13 +20,11 @@ interface ScreenProps {
   subtitle?: string;
   /** `HeaderAction`s. */
   actions?: ReactNode;
-  /** Replaces the header's Back, for a screen that steps back within itself. */
-  onBack?(): void;
   children: ReactNode;
 }
 
 /** The frame of every signed-in screen: its header and the offline strip. */
-export function Screen({ title, subtitle, actions, onBack, children }: ScreenProps): ReactElement {
+export function Screen({ title, subtitle, actions, children }: ScreenProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -37,7 +35,7 @@ export function Screen({ title, subtitle, actions, onBack, children }: ScreenPro
     (state) => state?.routes.findIndex(({ key }) => key === route.key) ?? 0,
   );
   const isOnRail = isWide && depth === 1 && route.name in SECTION_APPEARANCES;
-  const hasBack = onBack !== undefined || (depth > 0 && !isOnRail);
+  const hasBack = depth > 0 && !isOnRail;
   const sideInsets = { paddingLeft: isWide ? 0 : insets.left, paddingRight: insets.right };
   return (
     <View style={[styles.screen, { backgroundColor: colors.page }]}>
@@ -56,7 +54,7 @@ export function Screen({ title, subtitle, actions, onBack, children }: ScreenPro
             <IconButton
               icon="arrow-left"
               label={t('common.back')}
-              onPress={onBack ?? navigation.goBack}
+              onPress={navigation.goBack}
               style={styles.back}
             />
           )}
