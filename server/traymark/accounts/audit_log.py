@@ -1,12 +1,10 @@
-from datetime import timedelta
-
 from sqlalchemy import ColumnElement, or_, select
 from sqlalchemy.orm import Session
 
 from traymark.accounts.models import AuditEntry, Center, User
 from traymark.accounts.schemas import AuditEntryRead, AuditLogQuery
-from traymark.core.clock import get_day_start
 from traymark.core.pagination import build_page, select_page
+from traymark.core.records import match_date_range
 from traymark.core.schemas import Page
 
 
@@ -24,16 +22,13 @@ def list_audit_entries(
 
 
 def build_conditions(center: Center, filters: AuditLogQuery) -> list[ColumnElement[bool]]:
-    conditions: list[ColumnElement[bool]] = []
+    conditions = match_date_range(
+        AuditEntry.at, filters.from_date, filters.to_date, center.time_zone
+    )
     if filters.action:
         conditions.append(AuditEntry.action.in_(filters.action))
     if filters.user_id:
         conditions.append(AuditEntry.user_id == filters.user_id)
-    if filters.from_date:
-        conditions.append(AuditEntry.at >= get_day_start(filters.from_date, center.time_zone))
-    if filters.to_date:
-        next_day = filters.to_date + timedelta(days=1)
-        conditions.append(AuditEntry.at < get_day_start(next_day, center.time_zone))
     if filters.search:
         conditions.append(
             or_(

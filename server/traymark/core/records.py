@@ -1,4 +1,5 @@
 from collections.abc import Collection, Sequence
+from datetime import date, datetime, timedelta
 from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
@@ -7,6 +8,7 @@ from pydantic_core import to_json
 from sqlalchemy import JSON, ColumnElement, Select, Text, and_, any_, bindparam, cast, func, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
+from traymark.core.clock import get_day_start
 from traymark.core.errors import ConflictError, CoreErrorCode, NotFoundError
 from traymark.core.models import CenterRecord, EditableRecord
 
@@ -63,6 +65,21 @@ def load_records(
 ) -> dict[UUID, RecordT]:
     """Return those of `record_ids` that exist in the center, in at most one statement."""
     return {record.id: record for record in find_records(session, model.id, center_id, record_ids)}
+
+
+def match_date_range(
+    column: InstrumentedAttribute[datetime],
+    from_date: date | None,
+    to_date: date | None,
+    time_zone: str,
+) -> list[ColumnElement[bool]]:
+    """Both dates are inclusive, and are days in `time_zone`. None leaves that side open."""
+    conditions = []
+    if from_date:
+        conditions.append(column >= get_day_start(from_date, time_zone))
+    if to_date:
+        conditions.append(column < get_day_start(to_date + timedelta(days=1), time_zone))
+    return conditions
 
 
 def increment_version(record: EditableRecord, expected_version: int) -> None:

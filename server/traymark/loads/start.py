@@ -26,7 +26,7 @@ from traymark.loads.validation import (
     require_fields,
 )
 from traymark.packs.errors import PackErrorCode
-from traymark.packs.events import EventValues, apply_event, check_transition
+from traymark.packs.events import EventValues, apply_event, check_not_in_load, check_transition
 from traymark.packs.models import Pack
 from traymark.packs.transitions import EventType
 
@@ -175,9 +175,7 @@ def get_loadable_pack(packs: dict[UUID, Pack], pack_id: UUID, load: Load) -> Pac
     if pack is None:
         raise ConflictError(PackErrorCode.PACK_UNKNOWN, f"Pack {pack_id} does not exist")
     check_transition(pack, START_EVENTS[load.kind])
-    if pack.current_load_id is not None:
-        detail = f"Pack is in state {pack.status} and in running load {pack.current_load_id}"
-        raise ConflictError(PackErrorCode.PACK_IN_LOAD, detail)
+    check_not_in_load(pack)
     if load.late_entry_reason and pack.status_changed_at > load.started_at:
         detail = f"Pack reached state {pack.status} after lateEntry.startedAt"
         raise ConflictError(LoadErrorCode.PACK_NOT_READY_AT_START, detail)

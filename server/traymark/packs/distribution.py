@@ -11,6 +11,7 @@ from sqlalchemy import func, select
 
 from traymark.accounts.audit import record_audit_entry
 from traymark.accounts.models import AuditAction
+from traymark.catalog.models import Department
 from traymark.catalog.rates import RateHistory
 from traymark.core.bulk import queue_insert
 from traymark.core.clock import get_local_date
@@ -73,9 +74,14 @@ def check_dispatch(context: BatchContext, pack: Pack, event: DispatchedEvent) ->
         detail = f"Pack is in state {pack.status}, but its use was reported before this dispatch"
         raise ConflictError(PackErrorCode.PACK_ALREADY_USED, detail)
     owner = context.departments.get(pack.owner_dept_id) if pack.owner_dept_id else None
-    if owner is not None and owner.is_external_client and owner.id != event.dept_id:
-        detail = f"Pack belongs to external client {owner.id}, not to {event.dept_id}"
-        raise ConflictError(PackErrorCode.WRONG_CLIENT, detail)
+    check_recipient(owner, event.dept_id)
+
+
+def check_recipient(owner: Department | None, dept_id: UUID) -> None:
+    """A pack of an external client goes to that client alone."""
+    if owner is not None and owner.is_external_client and owner.id != dept_id:
+        detail = f"Pack belongs to external client {owner.id}, not to {dept_id}"
+        raise ConflictError(PackErrorCode.WRONG_CLIENT, detail, field="deptId")
 
 
 def record_revenue(

@@ -37,6 +37,12 @@ def check_transition(pack: Pack, event_type: EventType, *, is_load_recall: bool 
         )
 
 
+def check_not_in_load(pack: Pack) -> None:
+    if pack.current_load_id is not None:
+        detail = f"Pack is in state {pack.status} and in running load {pack.current_load_id}"
+        raise ConflictError(PackErrorCode.PACK_IN_LOAD, detail)
+
+
 def apply_event(write: Write, pack: Pack, event_type: EventType, values: EventValues) -> None:
     """Move `pack` along the transition table and store the event, or raise and change nothing."""
     is_load_recall = event_type is EventType.RECALLED and values.load_id is not None

@@ -19,7 +19,7 @@ from traymark.packs.event_schemas import (
     RewashEvent,
     RewashReason,
 )
-from traymark.packs.events import append_event, apply_event, check_transition
+from traymark.packs.events import append_event, apply_event, check_not_in_load, check_transition
 from traymark.packs.models import Pack
 from traymark.packs.schemas import CountLine, EventDetails
 from traymark.packs.transitions import EventType, PackStatus
@@ -99,9 +99,7 @@ def apply_packing(context: BatchContext, event: PackedEvent) -> None:
 
 def apply_rewash(context: BatchContext, event: RewashEvent) -> None:
     pack = context.get_pack(event.barcode)
-    if pack.current_load_id is not None:
-        detail = f"Pack is in state {pack.status} and in running load {pack.current_load_id}"
-        raise ConflictError(PackErrorCode.PACK_IN_LOAD, detail)
+    check_not_in_load(pack)
     details = EventDetails(rewash_reason=event.reason)
     values = replace(context.build_event_values(event), details=details)
     apply_event(context.write, pack, EventType.REWASH, values)

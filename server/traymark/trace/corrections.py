@@ -14,8 +14,7 @@ from traymark.catalog.rates import load_rate_history
 from traymark.core.errors import ConflictError, CoreErrorCode, InvalidInputError, NotFoundError
 from traymark.core.records import get_record
 from traymark.core.writes import Write
-from traymark.packs.distribution import void_patient_use
-from traymark.packs.errors import PackErrorCode
+from traymark.packs.distribution import check_recipient, void_patient_use
 from traymark.packs.events import EventValues, apply_event
 from traymark.packs.models import Dispatch, Pack, PatientUse, ProcessEvent
 from traymark.packs.patient_references import normalize_patient_ref
@@ -70,7 +69,7 @@ def correct_entry(write: Write, user: User, values: CorrectionInput) -> Correcti
 def find_repeated_correction(write: Write, values: CorrectionInput) -> Correction | None:
     correction = write.session.get(Correction, values.client_id)
     if correction is None:
-        is_taken = write.session.scalar(select(check_event_exists(write, values.client_id)))
+        is_taken = write.session.scalar(select(has_applied_event(write, values.client_id)))
     else:
         stored_key = (correction.center_id, correction.corrected_client_id, correction.kind)
         is_taken = stored_key != (write.center_id, values.corrected_client_id, values.kind)
@@ -80,7 +79,7 @@ def find_repeated_correction(write: Write, values: CorrectionInput) -> Correctio
     return correction
 
 
-def check_event_exists(write: Write, client_id: UUID | SQLColumnExpression[UUID]) -> Exists:
+def has_applied_event(write: Write, client_id: UUID | SQLColumnExpression[UUID]) -> Exists:
     return exists().where(
         ProcessEvent.center_id == write.center_id, ProcessEvent.client_id == client_id
     )
@@ -162,9 +161,7 @@ def replace_department(write: Write, pack: Pack, dispatch: Dispatch, dept_id: UU
     get_record(write.session, Department, write.center_id, dept_id)
     check_changed(dispatch.dept_id, dept_id, "deptId")
     owner = write.session.get(Department, pack.owner_dept_id) if pack.owner_dept_id else None
-    if owner is not None and owner.is_external_client and owner.id != dept_id:
-        detail = f"Pack belongs to external client {owner.id}, not to {dept_id}"
-        raise ConflictError(PackErrorCode.WRONG_CLIENT, detail, field="deptId")
+    check_recipient(owner, dept_id)
     dispatch.dept_id = dept_id
     has_corrected_rate = exists().where(
         Correction.center_id == write.center_id,
@@ -182,7 +179,7 @@ def update_location(write: Write, pack: Pack) -> None:
     pack.dept_id = write.session.scalar(
         select(Dispatch.dept_id)
         .where(Dispatch.pack_id == pack.id, ~Dispatch.is_void)
-        .order_by(check_event_exists(write, Dispatch.client_id).desc(), Dispatch.at.desc())
+        .order_by(has_applied_event(write, Dispatch.client_id).desc(), Dispatch.at.desc())
         .limit(1)
     )
     write.session.execute(

@@ -1,16 +1,16 @@
 """The filtered lists of past loads and packs, newest first."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 from enum import StrEnum
 from uuid import UUID
 
 from pydantic import Field
 from sqlalchemy import ColumnElement, func, or_, select
-from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy.orm import Session
 
 from traymark.accounts.models import Center
-from traymark.core.clock import get_day_start
 from traymark.core.pagination import PageQuery, build_page, select_page
+from traymark.core.records import match_date_range
 from traymark.core.schemas import Day, Page
 from traymark.loads.models import Load, LoadKind, LoadPack, LoadResult
 from traymark.packs.models import Pack
@@ -54,7 +54,10 @@ class PackHistoryQuery(HistoryQuery):
 
 
 def list_loads(session: Session, center: Center, query: LoadHistoryQuery) -> Page[TracedLoad]:
-    conditions = [Load.center_id == center.id, *match_dates(Load.started_at, center, query)]
+    conditions = [
+        Load.center_id == center.id,
+        *match_date_range(Load.started_at, query.from_date, query.to_date, center.time_zone),
+    ]
     if query.kind:
         conditions.append(Load.kind == query.kind)
     if query.status:
@@ -73,7 +76,7 @@ def list_loads(session: Session, center: Center, query: LoadHistoryQuery) -> Pag
 def list_packs(session: Session, center: Center, query: PackHistoryQuery) -> Page[DatedPackSummary]:
     conditions = [
         Pack.center_id == center.id,
-        *match_dates(Pack.created_at, center, query),
+        *match_date_range(Pack.created_at, query.from_date, query.to_date, center.time_zone),
         *match_packs(query),
     ]
     if query.status:
@@ -89,18 +92,6 @@ def list_packs(session: Session, center: Center, query: PackHistoryQuery) -> Pag
     rows = session.execute(statement, {"center_id": center.id})
     packs = [DatedPackSummary.model_validate(row) for row in rows]
     return build_page(packs, query, lambda pack: (pack.created_at, pack.id))
-
-
-def match_dates(
-    column: InstrumentedAttribute[datetime], center: Center, query: HistoryQuery
-) -> list[ColumnElement[bool]]:
-    conditions = []
-    if query.from_date:
-        conditions.append(column >= get_day_start(query.from_date, center.time_zone))
-    if query.to_date:
-        next_day = query.to_date + timedelta(days=1)
-        conditions.append(column < get_day_start(next_day, center.time_zone))
-    return conditions
 
 
 def match_packs(query: HistoryQuery) -> list[ColumnElement[bool]]:
