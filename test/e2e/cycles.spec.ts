@@ -17,7 +17,7 @@ import {
   prepareWashLoad,
   startLoad,
 } from './support/loadActions';
-import { countSet, dispatchPack, signHandover, tickChecklist } from './support/stations';
+import { countSet, dispatchPacks, signHandover, tickChecklist } from './support/stations';
 import { tracePack } from './support/trace';
 
 async function finishCollection(page, center) {
@@ -53,7 +53,7 @@ async function reprocessSet(page, oldLabel, newLabel) {
   await findButton(page, 'Release 1 pack as sterile').click();
   await expect(findText(page, /^Passed: Sterilizer 1/)).toBeVisible();
 
-  await dispatchPack(page, newLabel);
+  await dispatchPacks(page, [{ barcode: newLabel }]);
   await waitUntilSynced(page);
 }
 

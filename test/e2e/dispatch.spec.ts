@@ -11,7 +11,7 @@ import {
   waitUntilSynced,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { dispatchPack, expectServerPacks, signHandover } from './support/stations';
+import { dispatchPacks, expectServerPacks, signHandover } from './support/stations';
 
 async function restartWithClockOffset(page, offsetMs) {
   await page.clock.setSystemTime(Date.now() + offsetMs);
@@ -23,7 +23,7 @@ test('a dispatch reaches the server and has a delivery note', async ({ page, cen
   const [pack] = await center.addSterilePacks(1);
   await signIn(page, center.admin);
 
-  await dispatchPack(page, pack.barcode);
+  await dispatchPacks(page, [pack]);
   await findButton(page, 'Print delivery note').click();
 
   await expectServerPacks(center).toMatchObject([

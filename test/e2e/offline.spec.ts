@@ -11,9 +11,15 @@ import {
   waitUntilSynced,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { dispatchPacks, openSyncScreen, restartWithoutServer } from './support/offline';
+import { openSyncScreen, restartWithoutServer } from './support/offline';
 import { recallPacks } from './support/refusals';
-import { countSet, expectServerPacks, signHandover, tickChecklist } from './support/stations';
+import {
+  countSet,
+  dispatchPacks,
+  expectServerPacks,
+  signHandover,
+  tickChecklist,
+} from './support/stations';
 
 async function collectLabel(page, barcode) {
   await openSection(page, 'Collect');

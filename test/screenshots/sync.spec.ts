@@ -10,8 +10,9 @@ import {
   submitSignIn,
 } from '../e2e/support/actions';
 import { test } from '../e2e/support/fixtures';
-import { dispatchPacks, openSyncScreen, restartWithoutServer } from '../e2e/support/offline';
+import { openSyncScreen, restartWithoutServer } from '../e2e/support/offline';
 import { addRefusedDispatch, recallPacks, sendRefusedEvent } from '../e2e/support/refusals';
+import { dispatchPacks } from '../e2e/support/stations';
 
 const LONG_NAME = 'Posterior spinal fusion set with pedicle screws and rod benders, tray 2 of 3';
 

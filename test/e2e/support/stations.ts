@@ -29,12 +29,13 @@ export async function tickChecklist(page, items = SUTURE_ITEMS) {
   await selectOption(page, 'Checker', 'Li Wei');
 }
 
-export async function dispatchPack(page, barcode) {
+export async function dispatchPacks(page, packs) {
   await openSection(page, 'Dispatch');
-  await scanCode(page, barcode);
+  for (const { barcode } of packs) await scanCode(page, barcode);
   await signHandover(page, 'Received by');
-  await findButton(page, 'Dispatch 1 pack').click();
-  await expect(findText(page, /1 pack dispatched to/)).toBeVisible();
+  const countText = packs.length === 1 ? '1 pack' : `${packs.length} packs`;
+  await findButton(page, `Dispatch ${countText}`).click();
+  await expect(findText(page, `${countText} dispatched to`)).toBeVisible();
 }
 
 /** Polls the server for the packs of its working set, to assert on with `expect` matchers. */
