@@ -16,9 +16,11 @@ const PATTERNS = {
 };
 const DATE_LOCALES = { en: enGB, zh: zhCN };
 const CALENDAR_DATE = /^(\d{4})-(\d{2})(?:-(\d{2}))?$/;
+const MAX_CACHED_DATES = 2000;
 
 /** Formats in the center's time zone and currency, whatever the device's settings are. */
 export class Formatter {
+  private readonly formattedDates = new Map<string, string>();
   private readonly moneyFormat: Intl.NumberFormat;
   private readonly numberFormat = new Intl.NumberFormat('en', { maximumFractionDigits: 2 });
 
@@ -36,7 +38,16 @@ export class Formatter {
     });
   }
 
+  /** Each time zone conversion calls `Intl`, and lists format the same dates at every render. */
   formatPattern(input: DateInput, pattern: string): string {
+    const key = `${input}|${pattern}`;
+    if (this.formattedDates.size > MAX_CACHED_DATES) this.formattedDates.clear();
+    const text = this.formattedDates.get(key) ?? this.convertAndFormat(input, pattern);
+    this.formattedDates.set(key, text);
+    return text;
+  }
+
+  private convertAndFormat(input: DateInput, pattern: string): string {
     const parts = CALENDAR_DATE.exec(String(input));
     const date = parts
       ? new Date(Number(parts[1]), Number(parts[2]) - 1, Number(parts[3] ?? 1), 12)

@@ -1,8 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
-import { useStore } from 'zustand';
 
 import { useSession } from '@/security/useSession';
 
@@ -13,17 +12,36 @@ export interface Draft<Value> {
   setValue(value: Value): void;
 }
 
-/** State that is stored on the device for the signed-in user. `initialValue` must be a constant. */
-export function useDraft<Value>(name: string, initialValue: Value): Draft<Value> {
+function useDraftActions<Value>(name: string, initialValue: Value): Omit<Draft<Value>, 'value'> {
   const { engine, user } = useSession();
   const key = `${user.userId}|${name}`;
-  const value = useStore(engine.drafts.store, (drafts) => drafts[key] ?? initialValue) as Value;
-  const actions = useMemo(
+  return useMemo(
     () => ({
       getValue: () => (engine.drafts.store.getState()[key] ?? initialValue) as Value,
       setValue: (nextValue: Value) => engine.drafts.setDraft(key, nextValue),
     }),
     [engine, key, initialValue],
+  );
+}
+
+/** State that is stored on the device for the signed-in user. `initialValue` must be a constant. */
+export function useDraft<Value>(name: string, initialValue: Value): Draft<Value> {
+  const { subscribe } = useSession().engine.drafts.store;
+  const actions = useDraftActions(name, initialValue);
+  return { value: useSyncExternalStore(subscribe, actions.getValue), ...actions };
+}
+
+/** Like `useDraft`, but `value` renders after the next frame, so that a scan is answered first. */
+export function useDeferredDraft<Value>(name: string, initialValue: Value): Draft<Value> {
+  const { subscribe } = useSession().engine.drafts.store;
+  const actions = useDraftActions(name, initialValue);
+  const [value, setRenderedValue] = useState(actions.getValue);
+  useEffect(
+    () =>
+      subscribe(() =>
+        requestAnimationFrame(() => startTransition(() => setRenderedValue(actions.getValue()))),
+      ),
+    [subscribe, actions],
   );
   return { value, ...actions };
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PackRead } from '@/generated/api';
@@ -21,33 +21,55 @@ interface ScannedPackRowProps {
   warning?: string;
 }
 
+const ROW_ICONS = { green: 'check-circle', amber: 'alert', red: 'close-octagon' } as const;
+
+interface RemovablePackRowProps {
+  pack: PackRead;
+  details: string | undefined;
+  tone: keyof typeof ROW_ICONS;
+  onRemove(packs: PackRead[]): void;
+}
+
+/** Memoized, because every scan renders the list again. */
+const RemovablePackRow = memo(function RemovablePackRow({
+  pack,
+  details,
+  tone,
+  onRemove,
+}: RemovablePackRowProps) {
+  const { t } = useTranslation();
+  return (
+    <PackRow
+      pack={pack}
+      details={details}
+      tone={tone === 'green' ? undefined : tone}
+      leading={<Icon name={ROW_ICONS[tone]} tone={tone} />}
+      action={
+        <IconButton
+          icon="close"
+          color="muted"
+          label={t('common.remove', { name: pack.name })}
+          onPress={() => onRemove([pack])}
+        />
+      }
+    />
+  );
+});
+
 export function ScannedPackRow({
   list,
   pack,
   details,
   warning,
 }: ScannedPackRowProps): ReactElement {
-  const { t } = useTranslation();
   const problem = list.findProblem(pack);
-  const acceptedIcon = warning ? (
-    <Icon name="alert" tone="amber" />
-  ) : (
-    <Icon name="check-circle" tone="green" />
-  );
+  const acceptedTone = warning ? 'amber' : 'green';
   return (
-    <PackRow
+    <RemovablePackRow
       pack={pack}
       details={problem?.title ?? warning ?? details}
-      tone={problem ? 'red' : warning ? 'amber' : undefined}
-      leading={problem ? <Icon name="close-octagon" tone="red" /> : acceptedIcon}
-      action={
-        <IconButton
-          icon="close"
-          color="muted"
-          label={t('common.remove', { name: pack.name })}
-          onPress={() => list.removePacks([pack])}
-        />
-      }
+      tone={problem ? 'red' : acceptedTone}
+      onRemove={list.removePacks}
     />
   );
 }

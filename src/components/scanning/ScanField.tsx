@@ -7,20 +7,19 @@ import { useDevice } from '@/device/DeviceContext';
 import { radius, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
+import { FeedbackBanner, type FeedbackBannerProps } from './FeedbackBanner';
 import { CameraDebouncer } from './scanInput';
 import { useScanInput } from './useScanInput';
 import { BareInput } from '../controls/BareInput';
 import { IconButton } from '../controls/Button';
 import { Icon } from '../controls/Icon';
-import { Banner, type BannerProps } from '../feedback/Banner';
+import { Banner } from '../feedback/Banner';
 import { Stack } from '../layout/Stack';
 
-interface ScanFieldProps {
+interface ScanFieldProps extends FeedbackBannerProps {
   placeholder?: string;
   /** Receives each code as it was scanned or typed. */
   onScan(code: string): void;
-  /** The answer to the last scan. */
-  feedback?: BannerProps | null;
   /** Opens the full keyboard for typing, in place of the one for digits. */
   acceptsText?: boolean;
 }
@@ -29,8 +28,8 @@ interface ScanFieldProps {
 export function ScanField({
   placeholder,
   onScan,
-  feedback,
   acceptsText,
+  ...banner
 }: ScanFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
@@ -101,7 +100,7 @@ export function ScanField({
           action={{ label: t('scan.openSettings'), onPress: device.permissions.openSettings }}
         />
       )}
-      {feedback && <Banner {...feedback} />}
+      <FeedbackBanner {...banner} />
     </Stack>
   );
 }

@@ -1,9 +1,9 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScanRefusal, Station } from '@/domain/scanChecks';
 import type { PackRead } from '@/generated/api';
-import { useDraft } from '@/state/drafts';
+import { useDeferredDraft } from '@/state/drafts';
 import { usePacks, useWaitingPacks } from '@/state/workingSet';
 
 import { type ScanFeedback, type ScanMessage, useScanFeedback } from './useScanFeedback';
@@ -29,7 +29,6 @@ export interface PackList extends ScanFeedback, Pick<PackListOptions, 'findRefus
   /** The packs that the station would accept and that are not in the list yet. */
   waitingPacks: PackRead[];
   scanCode(code: string): void;
-  addPacks(packs: readonly PackRead[]): void;
   removePacks(packs: readonly Pick<PackRead, 'barcode'>[]): void;
   /** Why a listed pack can no longer be saved, because it or the form has changed since. */
   findProblem(pack: PackRead): ScanMessage | null;
@@ -42,7 +41,7 @@ export function usePackList(options: PackListOptions): PackList {
   const { station, findRefusal, findWarning, extendRefusal, onAdd } = options;
   const { t } = useTranslation();
   const scanner = useScanFeedback();
-  const draft = useDraft(`${station}Barcodes`, NO_BARCODES);
+  const draft = useDeferredDraft(`${station}Barcodes`, NO_BARCODES);
   const { byBarcode } = usePacks();
   const acceptablePacks = useWaitingPacks(station);
   const packs = useMemo(
@@ -54,11 +53,16 @@ export function usePackList(options: PackListOptions): PackList {
     return acceptablePacks.filter((pack) => !listedBarcodes.has(pack.barcode));
   }, [acceptablePacks, draft.value]);
 
-  function addPacks(addedPacks: readonly PackRead[]): void {
-    const barcodes = addedPacks.map((pack) => pack.barcode);
-    draft.setValue([...new Set([...barcodes, ...draft.getValue()])]);
-    addedPacks.forEach((pack) => onAdd?.(pack));
-  }
+  const { getValue, setValue } = draft;
+  const { feedback } = scanner;
+  const removePacks = useCallback(
+    (removedPacks: readonly Pick<PackRead, 'barcode'>[]) => {
+      const removedBarcodes = new Set(removedPacks.map((pack) => pack.barcode));
+      setValue(getValue().filter((barcode) => !removedBarcodes.has(barcode)));
+      feedback.setState(null, true);
+    },
+    [getValue, setValue, feedback],
+  );
 
   function scanCode(code: string): void {
     const result = scanner.checkCode(station, code);
@@ -74,7 +78,8 @@ export function usePackList(options: PackListOptions): PackList {
       return scanner.showFeedback('duplicate', { title: t('scan.duplicate'), message });
     }
     const warning = findWarning?.(pack);
-    addPacks([pack]);
+    draft.setValue([pack.barcode, ...draft.getValue()]);
+    onAdd?.(pack);
     scanner.showFeedback(
       'accepted',
       warning
@@ -94,14 +99,9 @@ export function usePackList(options: PackListOptions): PackList {
     barcodes: draft.value,
     waitingPacks,
     scanCode,
-    addPacks,
     findProblem,
     findRefusal,
-    removePacks(removedPacks) {
-      const removedBarcodes = new Set(removedPacks.map((pack) => pack.barcode));
-      draft.setValue(draft.getValue().filter((barcode) => !removedBarcodes.has(barcode)));
-      scanner.clearFeedback();
-    },
+    removePacks,
     validatePacks() {
       const problem = packs.map(findProblem).find(Boolean);
       if (problem) scanner.showFeedback('refused', problem);

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { useDevice } from '@/device/DeviceContext';
 import type { ScanOutcome } from '@/device/types';
@@ -20,9 +21,12 @@ const OUTCOME_APPEARANCES: Record<ScanOutcome, Appearance> = {
 
 export type ScanMessage = Partial<BannerProps>;
 
+/** A store, so that showing the answer to a scan renders the banner and not the whole screen. */
+export type FeedbackStore = StoreApi<BannerProps | null>;
+
 export interface ScanFeedback {
   /** Pass it to `ScanField`. */
-  feedback: BannerProps | null;
+  feedback: FeedbackStore;
   /** Plays the outcome's sound and vibration, and shows `message` if there is one. */
   showFeedback(outcome: ScanOutcome, message?: ScanMessage): void;
   clearFeedback(): void;
@@ -38,7 +42,7 @@ export function useScanFeedback(): ScanFeedback {
   const device = useDevice();
   const { engine } = useSession();
   const formatter = useFormatter();
-  const [feedback, setFeedback] = useState<BannerProps | null>(null);
+  const [feedback] = useState<FeedbackStore>(() => createStore<BannerProps | null>(() => null));
 
   function describePack(pack: PackRead, hint = ''): string {
     return t('scan.packWithHint', { name: pack.name, barcode: formatBarcode(pack.barcode), hint });
@@ -63,9 +67,9 @@ export function useScanFeedback(): ScanFeedback {
     feedback,
     showFeedback(outcome, message) {
       device.playScanFeedback(outcome);
-      setFeedback(message ? { ...OUTCOME_APPEARANCES[outcome], ...message } : null);
+      feedback.setState(message ? { ...OUTCOME_APPEARANCES[outcome], ...message } : null, true);
     },
-    clearFeedback: () => setFeedback(null),
+    clearFeedback: () => feedback.setState(null, true),
     checkCode: (station, code) =>
       validateScan(station, code, engine.packs.getState(), engine.clock.getExpiryCheckTime()),
     describeRefusal,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -27,13 +27,12 @@ export function CountColumnTitles(): ReactElement {
   );
 }
 
-export function CountRow({
-  line,
-  onChange,
-}: {
-  line: SheetLine;
-  onChange(text: string): void;
-}): ReactElement {
+interface CountRowProps extends SheetLine {
+  onChange(itemIndex: number, text: string): void;
+}
+
+/** Memoized, because a change to one line renders the sheet again. */
+export const CountRow = memo(function CountRow({ onChange, ...line }: CountRowProps): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { item, text, actual, error } = line;
@@ -58,14 +57,14 @@ export function CountRow({
         <Stepper
           label={item.name}
           value={text}
-          onChange={onChange}
+          onChange={(value) => onChange(line.itemIndex, value)}
           max={LIMITS.maxQuantity}
           hasError={Boolean(error)}
         />
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   expected: { width: 88 + spacing.xs },

@@ -94,7 +94,7 @@ export function CountScreen(): ReactElement {
         getKey={(item) => ('itemIndex' in item ? String(item.itemIndex) : item.id)}
         renderItem={(item) =>
           'itemIndex' in item ? (
-            <CountRow line={item} onChange={(text) => station.setQuantity(item.itemIndex, text)} />
+            <CountRow {...item} onChange={station.setQuantity} />
           ) : (
             <PackRow
               pack={item}

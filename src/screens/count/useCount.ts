@@ -1,5 +1,5 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type ScanFeedback, useScanFeedback } from '@/components/scanning/useScanFeedback';
@@ -54,6 +54,13 @@ export function useCount(): CountStation {
     scanner.clearFeedback();
   }
 
+  const { getValue, setValue } = draft;
+  const setQuantity = useCallback(
+    (itemIndex: number, text: string) =>
+      setValue({ ...getValue(), quantities: { ...getValue().quantities, [itemIndex]: text } }),
+    [getValue, setValue],
+  );
+
   function openSheet(barcode: string): void {
     updateDraft({ ...EMPTY_DRAFT, barcode });
     setAttachments([]);
@@ -105,8 +112,7 @@ export function useCount(): CountStation {
     attachments,
     mutation,
     scanCode,
-    setQuantity: (itemIndex, text) =>
-      updateDraft({ quantities: { ...draft.getValue().quantities, [itemIndex]: text } }),
+    setQuantity,
     updateDraft,
     setAttachments,
     closeSheet: () => openSheet(''),

@@ -10,7 +10,7 @@ import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { FormDateField, FormTextField } from '@/components/forms/FormFields';
 import { ListLayout } from '@/components/layout/ListLayout';
 import { Screen } from '@/components/layout/Screen';
-import { Row, Stack } from '@/components/layout/Stack';
+import { Row } from '@/components/layout/Stack';
 import { PackRow } from '@/components/packs/PackRow';
 import { ScannedPackRow, ScannedPacksHeader } from '@/components/packs/ScannedPacks';
 import { ScanField } from '@/components/scanning/ScanField';
@@ -27,22 +27,18 @@ export function ReportUseScreen(): ReactElement {
   const getDepartmentName = useDepartmentName();
   const report = useReportUse();
   const { packs, isScanningPatient } = report;
-  const { feedback } = packs.list;
   const count = packs.barcodes.length;
   return (
     <Screen title={t('terms.section.ReportUse')} subtitle={t('reportUse.subtitle')}>
       <ListLayout<ConfirmedPack | PackRead>
         top={
-          <Stack gap="sm">
-            <ScanField
-              placeholder={isScanningPatient ? t('reportUse.patientPrompt') : undefined}
-              acceptsText={isScanningPatient}
-              onScan={report.scanCode}
-              // The action has a button of its own, so that a tap on a stop cannot override it.
-              feedback={feedback && { ...feedback, action: undefined }}
-            />
-            {feedback?.action && <Button {...feedback.action} />}
-          </Stack>
+          <ScanField
+            placeholder={isScanningPatient ? t('reportUse.patientPrompt') : undefined}
+            acceptsText={isScanningPatient}
+            onScan={report.scanCode}
+            feedback={packs.list.feedback}
+            hasSeparateAction
+          />
         }
         header={
           <ScannedPacksHeader

@@ -83,7 +83,8 @@ function StationScreen({ kind }: { kind: LoadKind }): ReactElement {
             <ScanField
               placeholder={t(isWide ? 'loads.station.scanPrompt' : 'scan.prompt')}
               onScan={list.scanCode}
-              feedback={list.feedback ?? startNotice}
+              feedback={list.feedback}
+              notice={startNotice}
             />
           </>
         }

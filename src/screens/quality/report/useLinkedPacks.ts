@@ -1,8 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BannerProps } from '@/components/feedback/Banner';
-import { useScanFeedback } from '@/components/scanning/useScanFeedback';
+import { type FeedbackStore, useScanFeedback } from '@/components/scanning/useScanFeedback';
 import { findBarcodeProblem, normalizeBarcode } from '@/domain/barcodes';
 import type { PackRead } from '@/generated/api';
 import { LIMITS } from '@/generated/rules';
@@ -14,7 +13,7 @@ export type LinkedPack = Pick<PackRead, 'id' | 'barcode' | 'name'>;
 
 export interface LinkedPacks {
   packs: LinkedPack[];
-  feedback: BannerProps | null;
+  feedback: FeedbackStore;
   addCode(code: string): Promise<void>;
   removePack(packId: string): void;
 }
