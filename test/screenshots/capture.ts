@@ -7,6 +7,7 @@ const VIEWS = {
   phone: { width: 390, height: 844 },
   small: { width: 360, height: 640 },
 };
+const HIDE_NOTIFICATIONS_CSS = '[data-testid="notification"] { display: none !important }';
 const LAYOUT_DELAY_MS = 400;
 
 export async function signInToDemo(page, role = 'admin') {
@@ -31,7 +32,10 @@ export async function captureScreen(page, name, views = ['tablet', 'phone']) {
     await page.setViewportSize(VIEWS[size]);
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(LAYOUT_DELAY_MS);
-    await page.screenshot({ path: `screenshots/${name}.${view}.png` });
+    await page.screenshot({
+      path: `screenshots/${name}.${view}.png`,
+      style: HIDE_NOTIFICATIONS_CSS,
+    });
   }
   await page.setViewportSize(initialViewport);
   await page.emulateMedia({ colorScheme: 'light' });

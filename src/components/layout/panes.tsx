@@ -48,12 +48,15 @@ export function FormPane({
   footer?: ReactNode;
   style?: ViewStyle;
 }): ReactElement {
+  const { colors } = useTheme();
   return (
     <Card isFlush style={[styles.formPane, style]}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.formContent}>
         {children}
       </ScrollView>
-      {footer ? <View style={styles.formFooter}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.formFooter, { borderColor: colors.divider }]}>{footer}</View>
+      ) : null}
     </Card>
   );
 }
@@ -62,5 +65,5 @@ const styles = StyleSheet.create({
   pinnedFooter: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, borderTopWidth: 1 },
   formPane: { width: sizes.sidePane, maxWidth: '48%' },
   formContent: { flexGrow: 1, padding: spacing.lg, gap: spacing.lg },
-  formFooter: { padding: spacing.lg, paddingTop: spacing.sm, gap: spacing.sm },
+  formFooter: { padding: spacing.lg, paddingTop: spacing.md, gap: spacing.sm, borderTopWidth: 1 },
 });
