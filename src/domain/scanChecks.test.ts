@@ -49,3 +49,9 @@ test('a pack in a running load cannot join another', () => {
     'in_load',
   );
 });
+
+test('a sterile pack that is known to be on a ward cannot be dispatched', () => {
+  const values = { status: 'sterile', deptId: 'ward' };
+
+  expect(scanPack('dispatch', BARCODE, values).problem).toBe('dispatch_reported');
+});

@@ -5,7 +5,7 @@ import { getNextStatus, isExpired, type PackIndex } from './packs';
 
 export type Station = 'collect' | 'count' | 'wash' | 'pack' | 'sterilize' | 'dispatch' | 'use';
 
-export type PackProblem = 'state' | 'in_load' | 'expired' | 'use_reported';
+export type PackProblem = 'state' | 'in_load' | 'expired' | 'use_reported' | 'dispatch_reported';
 
 export type ScanRefusal =
   | { problem: BarcodeProblem | 'unknown'; barcode: string; pack: null }
@@ -34,6 +34,7 @@ export function findPackProblem(station: Station, pack: PackRead, now: number): 
   if (pack.currentLoadId !== null) return 'in_load';
   if (needsIntactWrap && isExpired(pack, now)) return 'expired';
   if (needsIntactWrap && pack.useReportedAt !== null) return 'use_reported';
+  if (station === 'dispatch' && pack.deptId !== null) return 'dispatch_reported';
   return null;
 }
 

@@ -25,6 +25,7 @@ export const en = {
     in_load: 'Not added: in a running load',
     expired: 'Do not use: expired',
     use_reported: 'Not added: reported as used',
+    dispatch_reported: 'Not added: reported as sent to a department',
   },
   hint: {
     foreign_code: 'This looks like a supplier’s barcode. Scan the 12-digit pack label.',
@@ -34,6 +35,7 @@ export const en = {
     in_load: 'Finish that load first.',
     expired: 'It expired on {{date}}. Return it for reprocessing.',
     use_reported: 'Set it aside and tell the quality manager.',
+    dispatch_reported: 'Set it aside and tell the quality manager.',
   },
   nextStep: {
     collected: 'Its next step is Count.',
@@ -74,6 +76,7 @@ export const zh: Translation<typeof en> = {
     in_load: '未添加：在运行中的批次里',
     expired: '禁止使用：已过期',
     use_reported: '未添加：已登记使用',
+    dispatch_reported: '未添加：已记录发往科室',
   },
   hint: {
     foreign_code: '这可能是供应商的条码，请扫描 12 位的包标签。',
@@ -83,6 +86,7 @@ export const zh: Translation<typeof en> = {
     in_load: '请先结束该批次。',
     expired: '已于 {{date}} 过期，请退回重新处理。',
     use_reported: '请单独存放并告知质量管理员。',
+    dispatch_reported: '请单独存放并告知质量管理员。',
   },
   nextStep: {
     collected: '下一步是清点。',

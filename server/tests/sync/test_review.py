@@ -224,3 +224,12 @@ def test_resolved_event_repeats_its_conflict_when_it_is_sent_again(center):
     post_resolution(center.admin, center.list_records(RefusedEvent)[0], "happened")
 
     assert post_events(center.admin, event).json()["results"][0]["outcome"] == "conflict"
+
+
+def test_refused_recall_that_happened_recalls_the_pack(center):
+    pack = center.add_pack("sterile")
+    refusal = add_refusal(center, "recalled", pack.barcode, userId=center.add_user("quality").id)
+
+    post_resolution(center.admin, refusal, "happened")
+
+    assert center.reload_record(pack).status == "recalled"

@@ -10,7 +10,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import func, select
 
 from traymark.accounts.audit import record_audit_entry
-from traymark.accounts.models import AuditAction
+from traymark.accounts.models import AuditAction, User
 from traymark.catalog.models import Department
 from traymark.catalog.rates import RateHistory
 from traymark.core.bulk import queue_insert
@@ -196,19 +196,24 @@ def void_patient_use(write: Write, use: PatientUse) -> None:
 
 def apply_pack_recall(context: BatchContext, event: RecalledEvent) -> None:
     pack = context.get_pack(event.barcode)
+    values = context.build_event_values(event)
+    recall_pack(context.write, pack, event, values, context.authors[event.user_id])
+
+
+def recall_pack(
+    write: Write, pack: Pack, event: RecalledEvent, values: EventValues, author: User
+) -> None:
     details = EventDetails(recall_reason=event.reason)
-    values = replace(context.build_event_values(event), details=details)
-    apply_event(context.write, pack, EventType.RECALLED, values)
+    apply_event(write, pack, EventType.RECALLED, replace(values, details=details))
     open_issue(
-        context.write,
+        write,
         ISSUE_TYPES_BY_RECALL_REASON[event.reason],
         IssueOrigin.PACK_RECALL,
-        user_id=event.user_id,
+        user_id=author.id,
         description=event.note,
         pack_ids=[pack.id],
         event_client_id=event.client_id,
     )
-    author = context.authors[event.user_id]
     record_audit_entry(
-        context.write.session, author, AuditAction.RECALL, subject=pack, subject_name=pack.barcode
+        write.session, author, AuditAction.RECALL, subject=pack, subject_name=pack.barcode
     )

@@ -4,16 +4,22 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from traymark.accounts.models import User
 from traymark.catalog.rates import load_rate_history
 from traymark.core.errors import ConflictError
 from traymark.core.writes import Write
 from traymark.packs.batch_context import load_held_uses
-from traymark.packs.distribution import apply_held_use, record_revenue, void_patient_use
-from traymark.packs.event_schemas import DispatchedEvent
+from traymark.packs.distribution import (
+    apply_held_use,
+    recall_pack,
+    record_revenue,
+    void_patient_use,
+)
+from traymark.packs.event_schemas import DispatchedEvent, RecalledEvent
 from traymark.packs.events import EventValues, apply_event
 from traymark.packs.models import Pack, PatientUse, RefusedEvent, Resolution
 from traymark.packs.schemas import EventDetails
-from traymark.packs.transitions import EventType, PackStatus
+from traymark.packs.transitions import TRANSITIONS, EventType, PackStatus
 from traymark.sync.errors import SyncErrorCode
 from traymark.sync.review_schemas import ResolutionInput
 
@@ -34,6 +40,8 @@ def resolve_refusal(
     refusal.resolved_at = write.now
     if refusal.type is EventType.DISPATCHED and resolution is Resolution.HAPPENED:
         confirm_dispatch(write, refusal)
+    if refusal.type is EventType.RECALLED and resolution is Resolution.HAPPENED:
+        confirm_recall(write, refusal)
     if refusal.type is EventType.USED and resolution is Resolution.MISTAKE:
         void_refused_use(write, refusal)
 
@@ -69,6 +77,24 @@ def apply_refused_dispatch(write: Write, pack: Pack, refusal: RefusedEvent) -> N
     apply_event(write, pack, EventType.DISPATCHED, values)
     if held_use := load_held_uses(write, [pack]).get(pack.id):
         apply_held_use(write, pack, held_use)
+
+
+def confirm_recall(write: Write, refusal: RefusedEvent) -> None:
+    """A pack that was reported wet, torn or dropped must not stay usable."""
+    if refusal.pack_id is None:
+        return
+    pack = write.session.get_one(Pack, refusal.pack_id, with_for_update=True)
+    if pack.returned_at is not None or pack.status not in TRANSITIONS[EventType.RECALLED]:
+        return
+    event = RecalledEvent.model_validate(refusal.payload)
+    values = EventValues(
+        at=refusal.at,
+        user_id=refusal.user_id,
+        sent_by=refusal.sent_by,
+        client_id=refusal.client_id,
+        note=event.note,
+    )
+    recall_pack(write, pack, event, values, write.session.get_one(User, refusal.user_id))
 
 
 def void_refused_use(write: Write, refusal: RefusedEvent) -> None:

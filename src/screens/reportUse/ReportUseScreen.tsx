@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, IconButton } from '@/components/controls/Button';
+import { IconButton } from '@/components/controls/Button';
 import { Icon } from '@/components/controls/Icon';
 import { MainAction } from '@/components/controls/MainAction';
 import { EmptyState } from '@/components/feedback/EmptyState';
