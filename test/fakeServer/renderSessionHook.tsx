@@ -26,3 +26,5 @@ export function renderSessionHook<Result>(device: FakeDevice, useHook: () => Res
   }
   return renderHook(useHook, { wrapper: Providers }).result;
 }
+
+export const WAIT_OPTIONS = { timeout: 30_000 };

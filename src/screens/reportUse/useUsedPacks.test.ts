@@ -1,13 +1,14 @@
-import { act } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
 import { useUsedPacks } from './useUsedPacks';
 import { buildCollection, startDeviceWithPacks } from '../../../test/fakeServer/FakeDevice';
-import { renderSessionHook } from '../../../test/fakeServer/renderSessionHook';
+import { renderSessionHook, WAIT_OPTIONS } from '../../../test/fakeServer/renderSessionHook';
 
 async function scanAndCollectPack() {
   const { device, barcode } = await startDeviceWithPacks('dispatched');
   const packs = renderSessionHook(device, () => useUsedPacks(jest.fn()));
   await act(async () => packs.current.scanCode(barcode));
+  await waitFor(() => expect(packs.current.barcodes).toHaveLength(1), WAIT_OPTIONS);
   const [nextBarcode] = await device.engine.barcodes.allocateBarcodes(1);
   await act(() => device.recorder.recordEvents([buildCollection(nextBarcode, barcode)]));
   return { packs, barcode };
@@ -30,5 +31,5 @@ test('a pack that is collected after its scan leaves the draft with the save', a
 
   await act(async () => packs.current.removeSavedPacks());
 
-  expect(packs.current.barcodes).toEqual([]);
+  await waitFor(() => expect(packs.current.barcodes).toEqual([]), WAIT_OPTIONS);
 });

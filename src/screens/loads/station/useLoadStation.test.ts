@@ -3,9 +3,8 @@ import { act, waitFor } from '@testing-library/react-native';
 import { useLoadStation } from './useLoadStation';
 import { FakeDevice } from '../../../../test/fakeServer/FakeDevice';
 import { FakeServer } from '../../../../test/fakeServer/FakeServer';
-import { renderSessionHook } from '../../../../test/fakeServer/renderSessionHook';
+import { renderSessionHook, WAIT_OPTIONS } from '../../../../test/fakeServer/renderSessionHook';
 
-const WAIT_OPTIONS = { timeout: 30_000 };
 const PROGRAM = {
   id: 'pre-vacuum',
   name: '134 °C pre-vacuum',
@@ -42,7 +41,8 @@ async function submitLoad(startLoad) {
     station.current.startForm.selectMachine(STERILIZER.id);
     station.current.startForm.form.setValue('vacuumResult', 'pass');
   });
-  await act(async () => station.current.submit());
+  await waitFor(() => expect(station.current.list.packs).toHaveLength(1), WAIT_OPTIONS);
+  await act(async () => station.current.submitForm());
   await waitFor(() => expect(post).toHaveBeenCalledWith('/loads', expect.anything()), WAIT_OPTIONS);
   return { station, secondBarcode };
 }
@@ -64,5 +64,5 @@ test('a pack that is scanned during a start stays in the list', async () => {
   resolveResponse({ load: { endedAt: null } });
   await waitFor(() => expect(station.current.startedLoad).not.toBeNull(), WAIT_OPTIONS);
 
-  expect(station.current.list.barcodes).toEqual([secondBarcode]);
+  await waitFor(() => expect(station.current.list.barcodes).toEqual([secondBarcode]), WAIT_OPTIONS);
 });
