@@ -66,7 +66,7 @@ function startProcess(
 
 function main(): void {
   if (!existsSync(PYTHON_PATH)) {
-    console.error('server/.venv is missing. Run `poetry -C server install` first.');
+    console.error('server/.venv is missing. Run `poetry install` in server/ first.');
     process.exit(1);
   }
   setDefaultEnvironment();
