@@ -1,9 +1,11 @@
 import { addHours } from 'date-fns/addHours';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import type { EventType, PackRead, PackStatus } from '@/generated/api';
 import { TRANSITIONS } from '@/generated/rules';
 
 export const NEAR_EXPIRY_DAYS = 7;
+const NEAR_EXPIRY_MS = NEAR_EXPIRY_DAYS * millisecondsInDay;
 
 /** The open packs as this device knows them, with its unsent events applied. */
 export interface PackIndex {
@@ -29,5 +31,5 @@ export function isExpired(pack: PackRead, now: number): boolean {
 }
 
 export function isNearExpiry(pack: PackRead, now: number): boolean {
-  return isExpired(pack, addHours(now, NEAR_EXPIRY_DAYS * 24).getTime());
+  return isExpired(pack, now + NEAR_EXPIRY_MS);
 }

@@ -15,10 +15,6 @@ export interface StockGroup {
   nearExpiryCount: number;
 }
 
-function getExpiryTime(pack: PackRead): number {
-  return pack.expiresAt ? Date.parse(pack.expiresAt) : Infinity;
-}
-
 export function sortByExpiry(packs: readonly PackRead[]): PackRead[] {
   return [...packs].sort((first, second) =>
     (first.expiresAt ?? '') < (second.expiresAt ?? '') ? -1 : 1,
@@ -27,13 +23,19 @@ export function sortByExpiry(packs: readonly PackRead[]): PackRead[] {
 
 /** Returns the pack of the same set and owner in `stock` that should leave before `pack`. */
 export function findOlderStock(pack: PackRead, stock: readonly PackRead[]): PackRead | undefined {
-  const olderPacks = stock.filter(
-    (other) =>
-      other.templateId === pack.templateId &&
-      other.ownerDeptId === pack.ownerDeptId &&
-      getExpiryTime(other) < getExpiryTime(pack) - SAME_AGE_MS,
-  );
-  return sortByExpiry(olderPacks)[0];
+  if (!pack.expiresAt) return undefined;
+  // UTC timestamps sort as text, which spares a scan from parsing one for every pack in stock.
+  let threshold = new Date(Date.parse(pack.expiresAt) - SAME_AGE_MS).toISOString();
+  let oldestPack: PackRead | undefined;
+  for (const other of stock) {
+    const isSameSet =
+      other.templateId === pack.templateId && other.ownerDeptId === pack.ownerDeptId;
+    if (isSameSet && other.expiresAt && other.expiresAt < threshold) {
+      oldestPack = other;
+      threshold = other.expiresAt;
+    }
+  }
+  return oldestPack;
 }
 
 export function groupStock(stock: readonly PackRead[], now: number): StockGroup[] {
