@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AlarmBadge } from '@/components/alarms/AlarmBadge';
@@ -15,6 +15,8 @@ import { SECTION_APPEARANCES, type SectionName } from '@/theme/icons';
 import { fonts, radius, sizes, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
+/** The rail widens with the system's text size, up to this factor. */
+const MAX_RAIL_SCALE = 1.25;
 const GROUPS: SectionName[][] = [
   ['Home'],
   ['Collect', 'Count', 'Wash', 'Pack', 'Sterilize', 'Dispatch', 'ReportUse'],
@@ -31,6 +33,7 @@ export function Rail({ activeSection, onSelect }: RailProps): ReactElement {
   const { colors } = useTheme();
   const { user } = useSession();
   const insets = useSafeAreaInsets();
+  const railScale = Math.min(MAX_RAIL_SCALE, Math.max(1, useWindowDimensions().fontScale));
   const groups = GROUPS.map((group) =>
     group.filter((section) => hasPermission(user, SECTION_PERMISSIONS[section])),
   ).filter((group) => group.length > 0);
@@ -38,7 +41,7 @@ export function Rail({ activeSection, onSelect }: RailProps): ReactElement {
     <View
       role="navigation"
       style={{
-        width: sizes.rail + insets.left,
+        width: sizes.rail * railScale + insets.left,
         paddingLeft: insets.left,
         paddingTop: insets.top,
         backgroundColor: colors.rail,

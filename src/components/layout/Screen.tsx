@@ -91,7 +91,7 @@ export function Screen({ title, subtitle, actions, children }: ScreenProps): Rea
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   header: { borderBottomWidth: 1 },
-  headerRow: { minHeight: 67 },
+  headerRow: { minHeight: 67, paddingVertical: spacing.xs },
   back: { marginLeft: -spacing.md, marginRight: -spacing.xs },
   narrowTitle: { fontSize: 20 },
 });

@@ -32,7 +32,7 @@ export function RoomTile({ room, isSelected, onPress }: RoomTileProps): ReactEle
         isSelected && { borderColor: colors.selection, backgroundColor: colors.panel },
       ]}
     >
-      <Row>
+      <Row gap="sm" isWrapping>
         <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
           {room.name}
         </Text>
@@ -53,5 +53,5 @@ export function RoomTile({ room, isSelected, onPress }: RoomTileProps): ReactEle
 
 const styles = StyleSheet.create({
   tile: { padding: spacing.lg, gap: spacing.md },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

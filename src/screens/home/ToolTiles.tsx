@@ -94,6 +94,7 @@ export function ToolTiles(): ReactElement {
         <ToolTile
           appearance={{ icon: 'flag-outline', tone: 'indigo' }}
           title={t('home.reportIssue')}
+          isFullWidth
           summary={{ text: t('home.reportIssueHint') }}
           onPress={() => navigation.navigate('ReportIssue', {})}
         />

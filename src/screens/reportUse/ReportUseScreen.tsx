@@ -153,5 +153,5 @@ const styles = StyleSheet.create({
   patientField: { flex: 1 },
   besideInput: { marginTop: typography.small.lineHeight + spacing.xs },
   date: { flexGrow: 1, flexBasis: 160 },
-  theatre: { flexGrow: 1, flexBasis: 120 },
+  theatre: { flexGrow: 1, flexBasis: 150 },
 });
