@@ -405,7 +405,7 @@ export const zh: Translation<typeof en> = {
     edit: '器械包模板',
     save: '保存模板',
     duplicate: '复制',
-    actions: '{{name}}的操作',
+    actions: '更多操作：{{name}}',
     copyName: '{{name}}（副本）',
     empty: '还没有器械包模板',
     emptyHint: '模板即器械包的清点清单。可逐个添加，或从表格导入。',
